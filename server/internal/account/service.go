@@ -1,0 +1,22 @@
+// Package account serves the signed-in person: profile, connection requests and account deletion.
+package account
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"tillory/server/internal/event"
+)
+
+// Service holds the account operations.
+type Service struct {
+	db     *gorm.DB
+	now    func() time.Time
+	events *event.Bus
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, now func() time.Time, events *event.Bus) *Service {
+	return &Service{db: db, now: now, events: events}
+}

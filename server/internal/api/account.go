@@ -1,0 +1,18 @@
+package api
+
+import "context"
+
+func (h *Handler) GetMe(ctx context.Context, _ GetMeRequestObject) (GetMeResponseObject, error) {
+	me, err := h.Accounts.GetMe(ctx, getPrincipal(ctx))
+	return GetMe200JSONResponse(me), err
+}
+
+func (h *Handler) UpdateUser(ctx context.Context, request UpdateUserRequestObject) (UpdateUserResponseObject, error) {
+	me, err := h.Accounts.UpdateUser(ctx, getPrincipal(ctx), *request.Body)
+	return UpdateUser200JSONResponse(me), err
+}
+
+func (h *Handler) CreateConnectionRequest(ctx context.Context, request CreateConnectionRequestRequestObject) (CreateConnectionRequestResponseObject, error) {
+	created, err := h.Accounts.CreateConnectionRequest(ctx, getPrincipal(ctx), *request.Body)
+	return CreateConnectionRequest201JSONResponse(created), err
+}

@@ -1,0 +1,70 @@
+package api
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/gin-gonic/gin"
+
+	"tillory/server/internal/access"
+	"tillory/server/internal/auth"
+	"tillory/server/internal/schema"
+)
+
+// The values of x-permission that are not a schema.Permission.
+const (
+	accessPublic   = "public"
+	accessSignedIn = "signedIn"
+)
+
+const principalKey = "principal"
+
+// newGuard returns the middleware that enforces each operation's x-permission.
+func newGuard(spec *openapi3.T, sessions *auth.Service) (gin.HandlerFunc, error) {
+	requirementsByRoute, err := readRequirements(spec)
+	if err != nil {
+		return nil, err
+	}
+	return func(c *gin.Context) {
+		requirement := requirementsByRoute[c.Request.Method+" "+c.FullPath()]
+		if requirement == accessPublic {
+			return
+		}
+		token := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
+		principal, err := sessions.Authenticate(c.Request.Context(), token)
+		if err == nil && requirement != accessSignedIn {
+			err = principal.RequirePermission(schema.Permission(requirement))
+		}
+		if err != nil {
+			renderError(c, err)
+			return
+		}
+		c.Set(principalKey, principal)
+	}, nil
+}
+
+func readRequirements(spec *openapi3.T) (map[string]string, error) {
+	toGinPath := strings.NewReplacer("{", ":", "}", "")
+	requirementsByRoute := map[string]string{}
+	for path, item := range spec.Paths.Map() {
+		for method, operation := range item.Operations() {
+			requirement, _ := operation.Extensions["x-permission"].(string)
+			if requirement != accessPublic && requirement != accessSignedIn && !schema.Permission(requirement).Valid() {
+				return nil, fmt.Errorf("%s %s has the missing or unknown x-permission %q", method, path, requirement)
+			}
+			requirementsByRoute[method+" "+toGinPath.Replace(path)] = requirement
+		}
+	}
+	return requirementsByRoute, nil
+}
+
+// getPrincipal returns the caller of an operation that is not public.
+func getPrincipal(ctx context.Context) access.Principal {
+	return ctx.Value(principalKey).(access.Principal)
+}
+
+func getClientAddress(ctx context.Context) string {
+	return ctx.Value(gin.ContextKey).(*gin.Context).ClientIP()
+}

@@ -1,0 +1,73 @@
+// Package database opens and migrates PostgreSQL, and holds the query helpers that business packages share.
+package database
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+
+	"tillory/server/migrations"
+)
+
+// A connection caches a foreign-key check as a sequential scan if the table was tiny
+// when it was planned. Recycling connections replaces such plans.
+const connectionLifetime = time.Minute
+
+// Open connects to databaseURL with a pool of poolSize connections.
+func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+		// Operations that write more than one statement open their own transaction.
+		SkipDefaultTransaction: true,
+		// Failed statements are returned as errors; their parameter values must not reach the log.
+		Logger: logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, err
+	}
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxLifetime(connectionLifetime)
+	return db, nil
+}
+
+// Close closes the pool of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	return pool.Close()
+}
+
+// Migrate applies pending migrations under an advisory lock, so several instances may start at once.
+func Migrate(ctx context.Context, db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return err
+	}
+	locker, err := lock.NewPostgresSessionLocker()
+	if err != nil {
+		return err
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files, goose.WithSessionLocker(locker))
+	if err != nil {
+		return err
+	}
+	results, err := provider.Up(ctx)
+	if err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	slog.DebugContext(ctx, "migrations applied", "migration_count", len(results))
+	return nil
+}

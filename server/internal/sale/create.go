@@ -1,0 +1,83 @@
+package sale
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"tillory/server/internal/access"
+	"tillory/server/internal/apperror"
+	"tillory/server/internal/database"
+	"tillory/server/internal/event"
+	"tillory/server/internal/schema"
+	"tillory/server/internal/stock"
+)
+
+// CreateSale stores a paid sale and deducts its stock, once for each id. A retry returns
+// the stored sale with isCreated false. It needs sell.
+// Error codes: total_mismatch, tendered_too_small, invalid_split, invalid_quantity, amount_too_large,
+// discount_too_large, unknown_product, unknown_cashier, id_conflict.
+func (s *Service) CreateSale(ctx context.Context, principal access.Principal, input schema.SaleInput) (result schema.Sale, isCreated bool, err error) {
+	db := s.db.WithContext(ctx)
+	sold, err := buildSale(db, principal, input, s.now())
+	if err != nil {
+		return schema.Sale{}, false, err
+	}
+	err = db.Transaction(func(tx *gorm.DB) (err error) {
+		isCreated, err = insertSale(tx, sold)
+		return err
+	})
+	if err != nil {
+		return schema.Sale{}, false, err
+	}
+	if isCreated {
+		s.events.PublishToStore(sold.OrganizationID, sold.StoreID, event.TopicSales, event.TopicStock)
+		return sold.toSchema(), true, nil
+	}
+
+	stored, err := loadSale(db, sold.OrganizationID, sold.ID)
+	if err != nil {
+		return schema.Sale{}, false, err
+	}
+	if stored.ContentHash != sold.ContentHash {
+		return schema.Sale{}, false, apperror.Conflict("id_conflict", "sale %s is stored with other content", sold.ID)
+	}
+	return stored.toSchema(), false, nil
+}
+
+// Round trips dominate the cost of a sale, so this one statement also sets the lock timeout,
+// which keeps one busy store from filling the connection pool.
+const insertSaleStatement = `
+	WITH inserted AS (
+		INSERT INTO sales SELECT * FROM jsonb_populate_record(NULL::sales, @sale)
+		ON CONFLICT (organization_id, id) DO NOTHING RETURNING id
+	), lines AS (
+		INSERT INTO sale_lines SELECT * FROM jsonb_populate_recordset(NULL::sale_lines, @lines)
+		WHERE EXISTS (SELECT FROM inserted)
+	)
+	SELECT set_config('lock_timeout', '3s', true) FROM inserted`
+
+// insertSale writes the sale and its movements inside tx. It writes nothing and returns false when the id exists.
+func insertSale(tx *gorm.DB, sold sale) (bool, error) {
+	insertion := tx.Exec(insertSaleStatement, database.Args{"sale": database.JSON(sold), "lines": database.JSON(sold.Lines)})
+	if database.IsViolation(insertion.Error, "sales_cashier_fkey") {
+		return false, apperror.Invalid("unknown_cashier", "membership %s is not in this organization", sold.CashierMembershipID)
+	}
+	if insertion.Error != nil || insertion.RowsAffected == 0 {
+		return false, insertion.Error
+	}
+
+	var movements []stock.Movement
+	for _, line := range sold.Lines {
+		if line.ProductID != nil {
+			movements = append(movements, stock.Movement{ProductID: *line.ProductID, QuantityDelta: -line.Qty, OccurredAt: sold.CreatedAt})
+		}
+	}
+	return true, stock.ApplyMovements(tx, stock.Document{
+		OrganizationID: sold.OrganizationID,
+		StoreID:        sold.StoreID,
+		Kind:           schema.MovementKindSale,
+		ID:             sold.ID,
+		MembershipID:   sold.CashierMembershipID,
+	}, movements)
+}

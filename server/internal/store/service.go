@@ -1,0 +1,22 @@
+// Package store owns organizations, their settings, their stores and their counters.
+package store
+
+import (
+	"time"
+
+	"gorm.io/gorm"
+
+	"tillory/server/internal/event"
+)
+
+// Service holds the organization and store operations.
+type Service struct {
+	db     *gorm.DB
+	now    func() time.Time
+	events *event.Bus
+}
+
+// NewService returns a Service.
+func NewService(db *gorm.DB, now func() time.Time, events *event.Bus) *Service {
+	return &Service{db: db, now: now, events: events}
+}
