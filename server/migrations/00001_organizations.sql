@@ -66,6 +66,8 @@ CREATE TABLE memberships (
   status text NOT NULL DEFAULT 'accepted' CHECK (status IN ('invited', 'declined', 'accepted')),
   phone text,
   pin_hash text,
+  -- The person deleted their account. The row remains, because sales refer to it.
+  anonymized boolean NOT NULL DEFAULT false,
   active boolean NOT NULL DEFAULT true,
   created_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (organization_id, id)
