@@ -7,13 +7,16 @@ import (
 	"gorm.io/gorm"
 )
 
+const maxConcurrentReports = 3
+
 // Service holds the analytics operations.
 type Service struct {
-	db  *gorm.DB
-	now func() time.Time
+	db      *gorm.DB
+	now     func() time.Time
+	reports *Limiter
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
+	return &Service{db: db, now: now, reports: NewLimiter(db, maxConcurrentReports)}
 }
