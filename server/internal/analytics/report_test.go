@@ -55,6 +55,7 @@ func TestSaleCountsOnTheStoresDayAndNotOnTheUTCDay(t *testing.T) {
 func TestTwentyFiveHourDayIsOneEntry(t *testing.T) {
 	shop, line := newShopWithLine(t)
 	shop.Server.Clock.Set(time.Date(2026, time.November, 2, 12, 0, 0, 0, time.UTC))
+	shop.Server.Exec("UPDATE sessions SET expires_at = '2027-01-01'")
 	storeID := shop.AddStore("Brooklyn", "America/New_York")
 	shop.SellAt(storeID, "2026-11-01T00:10:00-04:00", line)
 	shop.SellAt(storeID, "2026-11-01T23:30:00-05:00", line)
