@@ -31,6 +31,34 @@ CREATE TABLE stock_movements (
   document_id uuid NOT NULL,
   membership_id uuid NOT NULL,
   occurred_at timestamptz NOT NULL,
-  PRIMARY KEY (organization_id, store_id, product_id, id),
+  -- In time order, so that a past balance reads only the movements after it.
+  PRIMARY KEY (organization_id, store_id, product_id, occurred_at, id),
   FOREIGN KEY (organization_id, store_id, product_id) REFERENCES stock_levels ON DELETE CASCADE
+);
+
+CREATE TABLE stock_adjustments (
+  organization_id uuid NOT NULL,
+  id uuid NOT NULL,
+  store_id uuid NOT NULL,
+  product_id uuid NOT NULL,
+  qty_delta numeric(15, 3) NOT NULL CHECK (qty_delta <> 0),
+  reason text NOT NULL CHECK (reason IN ('damaged', 'expired', 'lost', 'correction')),
+  note text NOT NULL,
+  PRIMARY KEY (organization_id, id),
+  FOREIGN KEY (organization_id, store_id) REFERENCES stores ON DELETE CASCADE,
+  FOREIGN KEY (organization_id, product_id) REFERENCES products ON DELETE CASCADE
+);
+CREATE INDEX ON stock_adjustments (organization_id, product_id);
+
+CREATE TABLE stock_transfers (
+  organization_id uuid NOT NULL,
+  id uuid NOT NULL,
+  from_store_id uuid NOT NULL,
+  to_store_id uuid NOT NULL CHECK (to_store_id <> from_store_id),
+  -- As submitted, which tells a retry from a reused id.
+  lines jsonb NOT NULL,
+  note text NOT NULL,
+  PRIMARY KEY (organization_id, id),
+  FOREIGN KEY (organization_id, from_store_id) REFERENCES stores ON DELETE CASCADE,
+  FOREIGN KEY (organization_id, to_store_id) REFERENCES stores ON DELETE CASCADE
 );
