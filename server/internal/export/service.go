@@ -1,19 +1,118 @@
-// Package export defines the tables that are exported to Excel. It writes nothing.
+// Package export defines the tables that are exported to Excel. It writes nothing to the database.
 package export
 
 import (
+	"context"
+	"errors"
+	"fmt"
 	"time"
 
+	"github.com/xuri/excelize/v2"
 	"gorm.io/gorm"
+
+	"tillory/server/internal/access"
+	"tillory/server/internal/analytics"
+	"tillory/server/internal/apperror"
+	"tillory/server/internal/schema"
+	"tillory/server/internal/store"
+)
+
+const (
+	maxConcurrentExports = 2
+	// Above this, writing the file would freeze the phone.
+	maxInlineRowCount = 10_000
+	// Excel's limit, less the header.
+	maxSheetRowCount = excelize.TotalRows - 1
 )
 
 // Service holds the export operations.
 type Service struct {
-	db  *gorm.DB
-	now func() time.Time
+	now     func() time.Time
+	exports *analytics.Limiter
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
-	return &Service{db: db, now: now}
+	return &Service{now: now, exports: analytics.NewLimiter(db, maxConcurrentExports)}
+}
+
+// GetExport returns the cells of dataSet to a caller with the export permission, or only their row count when it
+// exceeds maxInlineRowCount. Error codes: invalid_range, export_too_large, forbidden, not_found, busy.
+func (s *Service) GetExport(
+	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter,
+) (schema.Export, error) {
+	result := schema.Export{FileName: fmt.Sprintf("tillory-%s-%s-%s.xlsx", dataSet, filter.From, filter.To)}
+	err := s.readTables(ctx, principal, dataSet, filter, func(tables []table) error {
+		for _, table := range tables {
+			result.RowCount += table.rowCount
+		}
+		if result.RowCount > maxInlineRowCount {
+			return nil
+		}
+		sheets, err := buildJSONSheets(tables)
+		result.Sheets = &sheets
+		return err
+	})
+	return result, err
+}
+
+// CreateFile returns the same cells as GetExport in an .xlsx file, which the caller
+// must close. It has the same permission and error codes.
+func (s *Service) CreateFile(
+	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter,
+) (*File, error) {
+	file, err := createTemporaryFile()
+	if err != nil {
+		return nil, err
+	}
+	if err := s.readTables(ctx, principal, dataSet, filter, file.writeWorkbook); err != nil {
+		return nil, errors.Join(err, file.Close())
+	}
+	return file, nil
+}
+
+// readTables passes the tables of dataSet to write. Their rows can be read only until write returns.
+func (s *Service) readTables(
+	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter, write func([]table) error,
+) error {
+	scope, err := analytics.ResolveScope(principal, filter)
+	if err != nil {
+		return err
+	}
+	return s.exports.ReadSnapshot(ctx, func(tx *gorm.DB) error {
+		organization, err := store.GetOrganization(tx, scope.OrganizationID)
+		if err != nil {
+			return err
+		}
+		sheets, err := s.defineSheets(tx, dataSet, scope)
+		if err != nil {
+			return err
+		}
+		var tables []table
+		for _, sheet := range sheets {
+			measured, err := measureSheet(tx, sheet, scope, organization.CurrencyExponent)
+			if err != nil {
+				return err
+			}
+			if measured.rowCount > 0 || !sheet.isOmittedWhenEmpty {
+				tables = append(tables, measured)
+			}
+		}
+		return write(tables)
+	})
+}
+
+func (s *Service) defineSheets(tx *gorm.DB, dataSet schema.ExportDataSet, scope analytics.Scope) ([]sheet, error) {
+	switch dataSet {
+	case schema.ExportDataSetSales:
+		return defineSalesSheets(tx, scope)
+	case schema.ExportDataSetStock:
+		return []sheet{stockSheet}, nil
+	case schema.ExportDataSetReceipts:
+		return []sheet{receiptLinesSheet, receiptsSheet}, nil
+	case schema.ExportDataSetOrders:
+		return []sheet{orderLinesSheet, ordersSheet}, nil
+	default:
+		return nil, apperror.NotFound("data set", dataSet)
+	}
 }

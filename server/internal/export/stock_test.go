@@ -1,0 +1,53 @@
+package export_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tillory/server/internal/money"
+	"tillory/server/test"
+)
+
+const stockIndex = 7
+
+func TestStockHasTheImportsHeadersAndItsValue(t *testing.T) {
+	shop := test.NewShop(t)
+	input := test.BuildProduct("Tea", 300, "036000291452", "4006381333931")
+	input.SKU, input.Category, input.MinStock = "007", "Drinks", 5*money.One
+	shop.Sell(shop.BuildSale(test.BuildLine(shop.AddProduct(input), 2*money.One)))
+
+	sheet := getSheet(t, shop, "stock", "Stock")
+
+	require.Equal(t, []string{"name", "sku", "barcode", "category", "unit", "price", "cost", "stock", "min stock", "store", "value"}, listHeaders(sheet))
+	require.Equal(t, [][]any{{"Tea", "007", "036000291452, 4006381333931", "Drinks", "pcs", 3.0, 1.5, -2.0, 5.0, "Main Street", -3.0}}, sheet.Rows)
+}
+
+func TestStockIsAsOfTheEndOfTheLastDayInStoreTime(t *testing.T) {
+	shop, line := newShopWithLine(t)
+	shop.SellAt(shop.StoreID, "2026-03-01T12:00:00+01:00", line)
+	shop.SellAt(shop.StoreID, "2026-03-09T23:59:00+01:00", line)
+	shop.SellAt(shop.StoreID, "2026-03-10T00:01:00+01:00", line)
+
+	sheet := (*getExport(shop.Owner, "stock?from=2026-03-09&to=2026-03-09").Sheets)[0]
+
+	require.Equal(t, -2.0, sheet.Rows[0][stockIndex])
+}
+
+func TestUnknownCostLeavesCostAndValueEmpty(t *testing.T) {
+	shop := test.NewShop(t)
+	input := test.BuildProduct("Bread", 300)
+	input.PurchasePrice = 0
+	shop.AddProduct(input)
+
+	require.Equal(t, [][]any{{"Bread", nil, nil, nil, "pcs", 3.0, nil, 0.0, 0.0, "Main Street", nil}}, getSheet(t, shop, "stock", "Stock").Rows)
+}
+
+func TestProductThatDoesNotTrackStockIsLeftOut(t *testing.T) {
+	shop := test.NewShop(t)
+	input := test.BuildProduct("Gift wrapping", 100)
+	input.TracksStock = new(false)
+	shop.AddProduct(input)
+
+	require.Equal(t, [][]any{}, getSheet(t, shop, "stock", "Stock").Rows)
+}
