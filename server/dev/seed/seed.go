@@ -66,6 +66,8 @@ func createShop(ctx context.Context, tx *gorm.DB, endTime time.Time) error {
 	if err != nil {
 		return err
 	}
+	// A savepoint for each operation makes seeding ten times slower.
+	tx = tx.Session(&gorm.Session{DisableNestedTransaction: true})
 	source := rand.NewChaCha8([32]byte{})
 	s := &seeder{tx: tx, source: source, random: rand.New(source), location: location, endTime: endTime.In(location)}
 	s.simulatedTime = s.getTime(historyDayCount, 0)
