@@ -28,6 +28,7 @@ CREATE TABLE sales (
   CHECK (total = cash_amount + card_amount)
 );
 CREATE INDEX ON sales (organization_id, store_id, local_date, created_at);
+CREATE INDEX sales_marked_idx ON sales (organization_id, store_id, local_date, created_at) WHERE marks <> '[]';
 CREATE INDEX ON sales (organization_id, shift_id) WHERE shift_id IS NOT NULL;
 CREATE UNIQUE INDEX sales_order_key ON sales (organization_id, order_id) WHERE order_id IS NOT NULL;
 
@@ -59,3 +60,4 @@ CREATE TABLE sale_lines (
 );
 CREATE INDEX ON sale_lines (organization_id, store_id, local_date);
 CREATE INDEX ON sale_lines (organization_id, product_id, local_date);
+CREATE INDEX ON sale_lines (organization_id, barcode) WHERE barcode IS NOT NULL;

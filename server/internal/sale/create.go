@@ -2,7 +2,9 @@ package sale
 
 import (
 	"context"
+	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tillory/server/internal/access"
@@ -43,6 +45,21 @@ func (s *Service) CreateSale(ctx context.Context, principal access.Principal, in
 		return schema.Sale{}, false, apperror.Conflict("id_conflict", "sale %s is stored with other content", sold.ID)
 	}
 	return stored.toSchema(), false, nil
+}
+
+// CreateOrderSale stores the payment for an order and deducts its stock, inside tx, which holds
+// the order's row lock. Its error codes are those of CreateSale; any stored id is an id_conflict.
+func CreateOrderSale(tx *gorm.DB, principal access.Principal, orderID uuid.UUID, input schema.SaleInput, now time.Time) error {
+	sold, err := buildSale(tx, principal, input, now)
+	if err != nil {
+		return err
+	}
+	sold.OrderID = &orderID
+	isCreated, err := insertSale(tx, sold)
+	if err == nil && !isCreated {
+		return apperror.Conflict("id_conflict", "sale %s is stored and does not belong to order %s", sold.ID, orderID)
+	}
+	return err
 }
 
 // Round trips dominate the cost of a sale, so this one statement also sets the lock timeout,
