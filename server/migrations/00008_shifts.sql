@@ -13,8 +13,8 @@ CREATE TABLE shifts (
   counted_cash bigint,
   PRIMARY KEY (organization_id, id),
   FOREIGN KEY (organization_id, store_id) REFERENCES stores ON DELETE CASCADE,
-  FOREIGN KEY (organization_id, opened_by) REFERENCES memberships ON DELETE CASCADE,
-  FOREIGN KEY (organization_id, closed_by) REFERENCES memberships ON DELETE CASCADE
+  CONSTRAINT shifts_opened_by_fkey FOREIGN KEY (organization_id, opened_by) REFERENCES memberships ON DELETE CASCADE,
+  CONSTRAINT shifts_closed_by_fkey FOREIGN KEY (organization_id, closed_by) REFERENCES memberships ON DELETE CASCADE
 );
 CREATE INDEX ON shifts (organization_id, store_id, opened_at);
 
@@ -29,7 +29,8 @@ CREATE TABLE cash_movements (
   occurred_at timestamptz NOT NULL,
   PRIMARY KEY (organization_id, id),
   FOREIGN KEY (organization_id, shift_id) REFERENCES shifts ON DELETE CASCADE,
-  FOREIGN KEY (organization_id, membership_id) REFERENCES memberships ON DELETE CASCADE
+  CONSTRAINT cash_movements_membership_fkey FOREIGN KEY (organization_id, membership_id)
+    REFERENCES memberships ON DELETE CASCADE
 );
 CREATE INDEX ON cash_movements (organization_id, shift_id);
 
