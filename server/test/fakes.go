@@ -2,9 +2,11 @@ package test
 
 import (
 	"context"
+	"slices"
 	"sync"
 	"time"
 
+	"tillory/server/internal/mail"
 	"tillory/server/internal/sms"
 )
 
@@ -73,4 +75,25 @@ func (r *SMSRecorder) GetLastText(phone string) string {
 		}
 	}
 	return text
+}
+
+// MailRecorder is a mail.Sender that keeps the messages.
+type MailRecorder struct {
+	mutex    sync.Mutex
+	messages []mail.Message
+}
+
+// Send records message.
+func (r *MailRecorder) Send(_ context.Context, message mail.Message) error {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.messages = append(r.messages, message)
+	return nil
+}
+
+// ListMessages returns the recorded messages, oldest first.
+func (r *MailRecorder) ListMessages() []mail.Message {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	return slices.Clone(r.messages)
 }

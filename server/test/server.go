@@ -2,6 +2,7 @@
 package test
 
 import (
+	"log/slog"
 	"net/http/httptest"
 	"testing"
 
@@ -11,10 +12,14 @@ import (
 	"tillory/server/internal/app"
 	"tillory/server/internal/auth"
 	"tillory/server/internal/database"
+	"tillory/server/internal/job"
 )
 
 // HourlyCodesPerAddress is the test server's limit on sign-in codes for one client address.
 const HourlyCodesPerAddress = 20
+
+// OperatorAddress receives the test server's mail.
+const OperatorAddress = "operator@example.com"
 
 // Server is a running server with a database of its own.
 type Server struct {
@@ -24,32 +29,70 @@ type Server struct {
 	App         *app.App
 	Clock       *Clock
 	SMS         *SMSRecorder
+	Mail        *MailRecorder
+	Worker      *job.Worker
 
 	t          testing.TB
+	queue      job.Queue
 	phoneCount int
 }
 
-// NewServer starts a server that stops when the test ends.
-func NewServer(t testing.TB) *Server {
+// Option changes the dependencies of a test server.
+type Option func(*app.Dependencies)
+
+// NewServer starts a server that stops when the test ends. Its jobs run only when RunJobs is called.
+func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{DatabaseURL: CreateDatabase(t), Clock: NewClock(), SMS: &SMSRecorder{}, t: t}
-	db, err := database.Open(server.DatabaseURL, poolSize)
+	// The access log would hide the output of a failed test.
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+	server := &Server{DatabaseURL: CreateDatabase(t), Clock: NewClock(), SMS: &SMSRecorder{}, Mail: &MailRecorder{}, t: t}
+	server.start(options)
+	return server
+}
+
+// StartSecondInstance starts another server with the same database, clock and recorders.
+func (s *Server) StartSecondInstance() *Server {
+	s.t.Helper()
+	instance := &Server{DatabaseURL: s.DatabaseURL, Clock: s.Clock, SMS: s.SMS, Mail: s.Mail, t: s.t}
+	instance.start(nil)
+	return instance
+}
+
+func (s *Server) start(options []Option) {
+	t := s.t
+	db, err := database.Open(s.DatabaseURL, poolSize)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
-	server.DB = db
+	s.DB = db
+	s.Worker = job.NewWorker(db, s.SMS, s.Mail, OperatorAddress)
 
-	server.App, err = app.New(app.Dependencies{
+	dependencies := app.Dependencies{
 		DB:             db,
-		Now:            server.Clock.Now,
-		SMSSender:      server.SMS,
+		DatabaseURL:    s.DatabaseURL,
+		Queue:          job.QueueFunc(s.Worker.RunJob),
+		Now:            s.Clock.Now,
+		SMSSender:      s.SMS,
 		Auth:           auth.Settings{TokenSecret: []byte("test secret"), HourlyCodesPerAddress: HourlyCodesPerAddress},
 		PhotoDirectory: t.TempDir(),
-	})
+	}
+	for _, applyOption := range options {
+		applyOption(&dependencies)
+	}
+	s.queue = dependencies.Queue
+	s.App, err = app.New(dependencies)
 	require.NoError(t, err)
-	httpServer := httptest.NewServer(server.App.Router)
+	stopEvents, err := s.App.Services.Events.Start(t.Context(), db, s.DatabaseURL)
+	require.NoError(t, err)
+	t.Cleanup(stopEvents)
+	httpServer := httptest.NewServer(s.App.Router)
 	t.Cleanup(httpServer.Close)
-	server.URL = httpServer.URL
-	return server
+	s.URL = httpServer.URL
+}
+
+// RunJobs runs the scheduled jobs.
+func (s *Server) RunJobs() {
+	s.t.Helper()
+	require.NoError(s.t, job.Dispatch(s.t.Context(), s.DB, s.queue))
 }
 
 // Exec runs a statement as the operator would in the database console.

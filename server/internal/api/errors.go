@@ -1,10 +1,12 @@
 package api
 
 import (
+	"context"
 	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime/debug"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgerrcode"
@@ -14,14 +16,37 @@ import (
 	"tillory/server/internal/schema"
 )
 
+const (
+	errorCodeKey = "errorCode"
+	// statusClientClosedRequest is nginx's status for a request that nobody waits for. Only logs and metrics show it.
+	statusClientClosedRequest = 499
+	// A parser's or the validator's message can quote its whole input.
+	maxMessageLength = 300
+)
+
 // renderError writes every error response. The text of an internal error is logged and not sent.
 func renderError(c *gin.Context, err error) {
+	ctx := c.Request.Context()
 	refusal := classifyError(err)
-	if refusal == nil {
-		slog.ErrorContext(c.Request.Context(), "request failed", "route", c.FullPath(), "error", err)
+	switch {
+	case refusal != nil:
+	case errors.Is(ctx.Err(), context.Canceled):
+		refusal = apperror.New(statusClientClosedRequest, "cancelled", "the client closed the connection")
+	case errors.Is(ctx.Err(), context.DeadlineExceeded):
+		slog.WarnContext(ctx, "request timed out", "route", getRoute(c), "error", err)
+		refusal = apperror.New(http.StatusServiceUnavailable, "busy", "the request timed out; retry it")
+	default:
+		slog.ErrorContext(ctx, "request failed", "route", getRoute(c), "error", err)
 		refusal = apperror.New(http.StatusInternalServerError, "internal", "internal server error")
 	}
-	c.AbortWithStatusJSON(refusal.Status, schema.Error{Code: refusal.Code, Message: refusal.Message, Details: refusal.Details})
+	c.Set(errorCodeKey, refusal.Code)
+	if c.Writer.Written() {
+		// A download failed midway. Appended JSON could hide that it is shorter than its Content-Length.
+		c.Abort()
+		return
+	}
+	message := fmt.Sprintf("%.*s", maxMessageLength, refusal.Message)
+	c.AbortWithStatusJSON(refusal.Status, schema.Error{Code: refusal.Code, Message: message, Details: refusal.Details})
 }
 
 func classifyError(err error) *apperror.Error {
@@ -45,5 +70,5 @@ func renderMalformedRequest(c *gin.Context, err error) {
 }
 
 func renderPanic(c *gin.Context, recovered any) {
-	renderError(c, fmt.Errorf("panic: %v", recovered))
+	renderError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }

@@ -28,7 +28,7 @@ func newGuard(spec *openapi3.T, sessions *auth.Service) (gin.HandlerFunc, error)
 		return nil, err
 	}
 	return func(c *gin.Context) {
-		requirement := requirementsByRoute[c.Request.Method+" "+c.FullPath()]
+		requirement := requirementsByRoute[getRoute(c)]
 		if requirement == accessPublic {
 			return
 		}
@@ -63,6 +63,12 @@ func readRequirements(spec *openapi3.T) (map[string]string, error) {
 // getPrincipal returns the caller of an operation that is not public.
 func getPrincipal(ctx context.Context) access.Principal {
 	return ctx.Value(principalKey).(access.Principal)
+}
+
+// findPrincipal returns the caller, when the guard has authenticated one.
+func findPrincipal(c *gin.Context) (principal access.Principal, isSignedIn bool) {
+	principal, isSignedIn = c.Value(principalKey).(access.Principal)
+	return principal, isSignedIn
 }
 
 func getClientAddress(ctx context.Context) string {

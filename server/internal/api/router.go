@@ -5,6 +5,7 @@ package api
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 
@@ -20,6 +21,7 @@ import (
 	"tillory/server/internal/analytics"
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/auth"
+	"tillory/server/internal/event"
 	"tillory/server/internal/export"
 	"tillory/server/internal/order"
 	"tillory/server/internal/product"
@@ -38,6 +40,7 @@ type Handler struct {
 	StrictServerInterface
 
 	DB             *gorm.DB
+	Events         *event.Bus
 	Accounts       *account.Service
 	Analytics      *analytics.Service
 	Auth           *auth.Service
@@ -54,8 +57,17 @@ type Handler struct {
 	Team           *team.Service
 }
 
-// NewRouter returns the routes of openapi.yaml. It fails when an operation has no valid x-permission.
-func NewRouter(handler *Handler) (http.Handler, error) {
+// Settings configures the router.
+type Settings struct {
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is used.
+	TrustedProxies   []string
+	SessionRateLimit RateLimit
+	AddressRateLimit RateLimit
+}
+
+// NewRouter returns the event socket and the routes of openapi.yaml.
+// It fails when an operation has no valid x-permission.
+func NewRouter(handler *Handler, settings Settings) (http.Handler, error) {
 	spec, err := openapi3.NewLoader().LoadFromData(server.OpenAPI)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
@@ -65,18 +77,28 @@ func NewRouter(handler *Handler) (http.Handler, error) {
 		return nil, err
 	}
 
+	limitRate, err := newRateLimiter(settings)
+	if err != nil {
+		return nil, err
+	}
+
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
 	// Cancels a handler's context when the client disconnects.
 	router.ContextWithFallback = true
-	if err := router.SetTrustedProxies(nil); err != nil {
-		return nil, err
+	// A proxy that sets X-Forwarded-For may pass a client's X-Real-IP through.
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
+	if err := router.SetTrustedProxies(settings.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("parse the trusted proxies: %w", err)
 	}
-	router.Use(gin.CustomRecovery(renderPanic), gzip.Gzip(gzip.BestSpeed))
-	router.NoRoute(func(c *gin.Context) { renderError(c, apperror.NotFound("route", c.Request.URL.Path)) })
+	recoverPanic := gin.CustomRecoveryWithWriter(nil, renderPanic)
+	router.NoRoute(recordRequest, func(c *gin.Context) { renderError(c, apperror.NotFound("route", c.Request.URL.Path)) })
+	router.GET("/events", recoverPanic, limitRate, handler.serveEvents)
 
+	// recoverPanic follows gzip, which would send status 200 while a panic passes through it.
 	// The guard precedes the validator, which would answer 400 to a caller who deserves 401.
-	operations := router.Group("", guard, newValidator(spec))
+	operations := router.Group("",
+		recordRequest, limitDuration, newCompressor(), recoverPanic, guard, limitRate, limitBodySize, newValidator(spec))
 	strictHandler := NewStrictHandlerWithOptions(handler, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  renderMalformedRequest,
 		HandlerErrorFunc:         renderError,
@@ -88,11 +110,17 @@ func NewRouter(handler *Handler) (http.Handler, error) {
 	return router, nil
 }
 
+// newCompressor skips photos and workbooks: they are compressed already, and must keep their Content-Length.
+func newCompressor() gin.HandlerFunc {
+	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(2*kilobyte),
+		gzip.WithExcludedPathsRegexs([]string{`^/product-photos/`, `^/exports/[^/]+/file$`}))
+}
+
 func newValidator(spec *openapi3.T) gin.HandlerFunc {
 	return ginmiddleware.OapiRequestValidatorWithOptions(spec, &ginmiddleware.Options{
 		Options: openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
 		ErrorHandler: func(c *gin.Context, message string, _ int) {
-			renderError(c, apperror.New(http.StatusBadRequest, "invalid_request", "%s", message))
+			renderMalformedRequest(c, errors.New(message))
 		},
 	})
 }

@@ -14,6 +14,7 @@ import (
 	"tillory/server/internal/auth"
 	"tillory/server/internal/event"
 	"tillory/server/internal/export"
+	"tillory/server/internal/job"
 	"tillory/server/internal/order"
 	"tillory/server/internal/product"
 	"tillory/server/internal/productimport"
@@ -29,7 +30,11 @@ import (
 
 // Dependencies is what the server needs from outside.
 type Dependencies struct {
-	DB             *gorm.DB
+	DB *gorm.DB
+	// DatabaseURL is the address of DB. The event listener connects to it outside the pool.
+	DatabaseURL    string
+	Queue          job.Queue
+	HTTP           api.Settings
 	Now            func() time.Time
 	SMSSender      sms.Sender
 	Auth           auth.Settings
@@ -40,6 +45,8 @@ type Dependencies struct {
 type App struct {
 	Services *api.Handler
 	Router   http.Handler
+
+	dependencies Dependencies
 }
 
 // New wires the services and routes.
@@ -47,6 +54,7 @@ func New(dependencies Dependencies) (*App, error) {
 	db, now, events := dependencies.DB, dependencies.Now, event.NewBus()
 	services := &api.Handler{
 		DB:             db,
+		Events:         events,
 		Accounts:       account.NewService(db, now, events),
 		Analytics:      analytics.NewService(db, now),
 		Auth:           auth.NewService(db, now, events, dependencies.SMSSender, dependencies.Auth),
@@ -62,9 +70,9 @@ func New(dependencies Dependencies) (*App, error) {
 		Stores:         store.NewService(db, now, events),
 		Team:           team.NewService(db, now, events),
 	}
-	router, err := api.NewRouter(services)
+	router, err := api.NewRouter(services, dependencies.HTTP)
 	if err != nil {
 		return nil, err
 	}
-	return &App{Services: services, Router: router}, nil
+	return &App{Services: services, Router: router, dependencies: dependencies}, nil
 }
