@@ -7,36 +7,34 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/database"
-	"tillory/server/internal/event"
 	"tillory/server/internal/schema"
-	"tillory/server/internal/store"
 )
 
 // Product is a row of the catalog. Other packages read it; only this one writes it.
+// The JSON names are the column names, for WriteProducts.
 type Product struct {
-	OrganizationID uuid.UUID `gorm:"primaryKey"`
-	ID             uuid.UUID `gorm:"primaryKey"`
-	Name           string
-	SKU            string
-	Barcodes       []string `gorm:"serializer:json"`
-	SalePrice      int64
-	PurchasePrice  int64
-	Unit           schema.Unit
-	MinStock       schema.Quantity
-	Active         bool
-	Category       string
-	TaxRate        *schema.TaxRate
-	TracksStock    bool
-	AsksPrice      bool
-	PhotoID        *uuid.UUID `gorm:"->"`
-	Deleted        bool
-	Version        int64
-	UpdatedAt      time.Time `gorm:"autoUpdateTime:false"`
+	OrganizationID uuid.UUID       `gorm:"primaryKey" json:"-"`
+	ID             uuid.UUID       `gorm:"primaryKey" json:"id"`
+	Name           string          `json:"name"`
+	SKU            string          `json:"sku"`
+	Barcodes       []string        `gorm:"serializer:json" json:"barcodes"`
+	SalePrice      int64           `json:"sale_price"`
+	PurchasePrice  int64           `json:"purchase_price"`
+	Unit           schema.Unit     `json:"unit"`
+	MinStock       schema.Quantity `json:"min_stock"`
+	Active         bool            `json:"active"`
+	Category       string          `json:"category"`
+	TaxRate        *schema.TaxRate `json:"tax_rate"`
+	TracksStock    bool            `json:"tracks_stock"`
+	AsksPrice      bool            `json:"asks_price"`
+	PhotoID        *uuid.UUID      `json:"photo_id"`
+	Deleted        bool            `json:"deleted"`
+	Version        int64           `json:"-"`
+	UpdatedAt      time.Time       `gorm:"autoUpdateTime:false" json:"-"`
 }
 
 // GetTaxRate returns the product's own rate, or else the organization's default.
@@ -91,7 +89,7 @@ func LoadProducts(db *gorm.DB, organizationID uuid.UUID, ids []uuid.UUID) (map[u
 	return productsByID, nil
 }
 
-// SaveProduct creates or replaces the product with id. It needs manageProducts.
+// SaveProduct creates or replaces the product with id, and keeps its photo. It needs manageProducts.
 // Error codes: duplicate_barcode, duplicate_sku.
 func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.ProductInput) (schema.Product, error) {
 	product := Product{
@@ -99,7 +97,7 @@ func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, i
 		ID:             id,
 		Name:           strings.TrimSpace(input.Name),
 		SKU:            strings.TrimSpace(input.SKU),
-		Barcodes:       deduplicateBarcodes(input.Barcodes),
+		Barcodes:       DeduplicateBarcodes(input.Barcodes),
 		SalePrice:      input.SalePrice,
 		PurchasePrice:  input.PurchasePrice,
 		Unit:           input.Unit,
@@ -109,17 +107,17 @@ func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, i
 		TaxRate:        input.TaxRate,
 		TracksStock:    input.TracksStock == nil || *input.TracksStock,
 		AsksPrice:      input.AsksPrice,
-		UpdatedAt:      s.now(),
 	}
-	err := s.writeCatalog(ctx, principal.OrganizationID, func(tx *gorm.DB, version int64) error {
-		product.Version = version
+	err := s.writeCatalog(ctx, principal.OrganizationID, func(tx *gorm.DB, revision Revision) error {
 		if err := checkSKUUnused(tx, product); err != nil {
 			return err
 		}
-		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}, clause.Returning{}).Create(&product).Error; err != nil {
+		var stored Product
+		if err := tx.Find(&stored, "organization_id = ? AND id = ?", principal.OrganizationID, id).Error; err != nil {
 			return err
 		}
-		return replaceBarcodes(tx, product)
+		product.PhotoID = stored.PhotoID
+		return WriteProducts(tx, revision, []*Product{&product})
 	})
 	return product.toSchema(principal.HasPermission(schema.PermissionViewCosts)), err
 }
@@ -136,10 +134,11 @@ func checkSKUUnused(tx *gorm.DB, product Product) error {
 		WithDetail("productName", ownerNames[0])
 }
 
-// DeleteProduct hides the product and frees its SKU and barcodes. It needs manageProducts.
+// DeleteProduct hides the product, frees its SKU and barcodes, and removes its photo. It needs manageProducts.
 // Error codes: not_found, product_has_sales.
 func (s *Service) DeleteProduct(ctx context.Context, principal access.Principal, id uuid.UUID) error {
-	return s.writeCatalog(ctx, principal.OrganizationID, func(tx *gorm.DB, version int64) error {
+	var photoID *uuid.UUID
+	err := s.writeCatalog(ctx, principal.OrganizationID, func(tx *gorm.DB, revision Revision) error {
 		var product Product
 		if err := tx.Take(&product, "organization_id = ? AND id = ?", principal.OrganizationID, id).Error; err != nil {
 			return database.TranslateNotFound(err, "product", id)
@@ -154,27 +153,12 @@ func (s *Service) DeleteProduct(ctx context.Context, principal access.Principal,
 			return apperror.Conflict("product_has_sales", "product %s has sales and can only be deactivated", id)
 		}
 
-		product.Deleted, product.Barcodes = true, []string{}
-		product.Version, product.UpdatedAt = version, s.now()
-		if err := tx.Save(&product).Error; err != nil {
-			return err
-		}
-		return replaceBarcodes(tx, product)
-	})
-}
-
-// writeCatalog runs write in a transaction that holds the organization's catalog version.
-// That lock serializes catalog writes, so a uniqueness check inside write cannot race.
-func (s *Service) writeCatalog(ctx context.Context, organizationID uuid.UUID, write func(tx *gorm.DB, version int64) error) error {
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		version, err := store.IncrementCounter(tx, organizationID, store.CounterCatalogVersion)
-		if err != nil {
-			return err
-		}
-		return write(tx, version)
+		photoID = product.PhotoID
+		product.Deleted, product.Barcodes, product.PhotoID = true, []string{}, nil
+		return WriteProducts(tx, revision, []*Product{&product})
 	})
 	if err == nil {
-		s.events.Publish(event.Event{Topic: event.TopicCatalog, OrganizationID: organizationID})
+		s.removePhotoFile(ctx, principal.OrganizationID, photoID)
 	}
 	return err
 }
