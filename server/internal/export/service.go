@@ -112,6 +112,10 @@ func (s *Service) defineSheets(tx *gorm.DB, dataSet schema.ExportDataSet, scope 
 		return []sheet{receiptLinesSheet, receiptsSheet}, nil
 	case schema.ExportDataSetOrders:
 		return []sheet{orderLinesSheet, ordersSheet}, nil
+	case schema.ExportDataSetMovements:
+		return []sheet{movementsSheet}, nil
+	case schema.ExportDataSetReorder:
+		return defineReorderSheets(tx, scope, s.now())
 	default:
 		return nil, apperror.NotFound("data set", dataSet)
 	}
