@@ -11,6 +11,7 @@ import (
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/database"
+	"tillory/server/internal/job"
 	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 	"tillory/server/internal/store"
@@ -74,7 +75,12 @@ func (s *Service) CreateConnectionRequest(ctx context.Context, principal access.
 		Status:           schema.ConnectionRequestStatusPending,
 		CreatedAt:        s.now(),
 	}
-	err = s.db.WithContext(ctx).Create(&request).Error
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := tx.Create(&request).Error; err != nil {
+			return err
+		}
+		return job.Schedule(tx, job.NewOperatorMail(request.ID))
+	})
 	if database.IsViolation(err, "connection_requests_pending_key") {
 		return schema.ConnectionRequest{}, apperror.Conflict("request_pending", "the user already has a pending request")
 	}

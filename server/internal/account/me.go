@@ -36,12 +36,27 @@ func (s *Service) GetMe(ctx context.Context, principal access.Principal) (schema
 	return me, nil
 }
 
+// reloadMe is GetMe after an operation that changed the session's membership or role.
+func (s *Service) reloadMe(ctx context.Context, sessionID uuid.UUID) (schema.Me, error) {
+	principal, err := auth.LoadPrincipal(s.db.WithContext(ctx), sessionID, s.now())
+	if err != nil {
+		return schema.Me{}, err
+	}
+	return s.GetMe(ctx, principal)
+}
+
 func loadUser(db *gorm.DB, userID uuid.UUID, me *schema.Me) error {
 	user, err := auth.GetUser(db, userID)
 	if err != nil {
 		return err
 	}
 	me.User = &user
+	if me.Memberships, err = team.ListUserMemberships(db, userID); err != nil {
+		return err
+	}
+	if me.Invitations, err = team.ListInvitations(db, user.Phone); err != nil {
+		return err
+	}
 	me.ConnectionRequest, err = findLatestConnectionRequest(db, userID)
 	return err
 }

@@ -1,4 +1,5 @@
-// Package account serves the signed-in person: profile, connection requests and account deletion.
+// Package account serves the signed-in person: profile, memberships, connection requests and
+// account deletion. It also runs the organization changes that span several packages.
 package account
 
 import (

@@ -14,3 +14,8 @@ func (h *Handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObjec
 func (h *Handler) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
 	return SignOut204Response{}, h.Auth.SignOut(ctx, getPrincipal(ctx))
 }
+
+func (h *Handler) SignInCashier(ctx context.Context, request SignInCashierRequestObject) (SignInCashierResponseObject, error) {
+	tokens, err := h.Auth.SignInCashier(ctx, *request.Body)
+	return SignInCashier200JSONResponse(tokens), err
+}

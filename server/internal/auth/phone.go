@@ -25,6 +25,10 @@ const (
 	codeResendInterval = time.Minute
 	dailyCodesPerPhone = 10
 	maxCodeAttempts    = 5
+
+	// The rate limit keys that end in a phone number, which DeleteUser removes.
+	resendKeyPrefix = "code-resend:"
+	dailyKeyPrefix  = "code-daily:"
 )
 
 type signInCode struct {
@@ -42,16 +46,16 @@ func (s *Service) SendCode(ctx context.Context, phone, clientAddress string) err
 		return err
 	}
 	db := s.db.WithContext(ctx)
-	resendLimit := rateLimit{key: "code-resend:" + phone, maxCount: 1, window: codeResendInterval}
-	limits := []rateLimit{
-		{key: "code-address:" + clientAddress, maxCount: s.settings.HourlyCodesPerAddress, window: time.Hour},
+	resendLimit := RateLimit{Key: resendKeyPrefix + phone, MaxCount: 1, Window: codeResendInterval}
+	limits := []RateLimit{
+		{Key: "code-address:" + clientAddress, MaxCount: s.settings.HourlyCodesPerAddress, Window: time.Hour},
 		resendLimit,
-		{key: "code-daily:" + phone, maxCount: dailyCodesPerPhone, window: 24 * time.Hour},
+		{Key: dailyKeyPrefix + phone, MaxCount: dailyCodesPerPhone, Window: 24 * time.Hour},
 	}
 	// One transaction, so that a refused request counts against no limit.
 	err = db.Transaction(func(tx *gorm.DB) error {
 		for _, limit := range limits {
-			if err := s.consumeRateLimit(tx, limit); err != nil {
+			if err := ConsumeRateLimit(tx, limit, s.now()); err != nil {
 				return err
 			}
 		}
@@ -71,7 +75,7 @@ func (s *Service) SendCode(ctx context.Context, phone, clientAddress string) err
 		// No code was sent, so the user need not wait for the resend interval.
 		return errors.Join(
 			apperror.New(http.StatusServiceUnavailable, "sms_unavailable", "the SMS gateway did not accept the message"),
-			db.Exec("DELETE FROM rate_limits WHERE key = ?", resendLimit.key).Error)
+			db.Exec("DELETE FROM rate_limits WHERE key = ?", resendLimit.Key).Error)
 	}
 	return nil
 }

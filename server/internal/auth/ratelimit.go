@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"math"
 	"net/http"
 	"time"
 
@@ -11,15 +10,15 @@ import (
 	"tillory/server/internal/database"
 )
 
-type rateLimit struct {
-	key      string
-	maxCount int
-	window   time.Duration
+// RateLimit allows MaxCount requests for Key in each Window.
+type RateLimit struct {
+	Key      string
+	MaxCount int
+	Window   time.Duration
 }
 
-// consumeRateLimit counts one request, and returns rate_limited when that exceeds the limit.
-func (s *Service) consumeRateLimit(tx *gorm.DB, limit rateLimit) error {
-	now := s.now()
+// ConsumeRateLimit counts one request, and returns rate_limited when that exceeds the limit.
+func ConsumeRateLimit(tx *gorm.DB, limit RateLimit, now time.Time) error {
 	var counter struct {
 		RequestCount int
 		ExpiresAt    time.Time
@@ -30,13 +29,13 @@ func (s *Service) consumeRateLimit(tx *gorm.DB, limit rateLimit) error {
 			request_count = CASE WHEN stored.expires_at > @now THEN stored.request_count + 1 ELSE 1 END,
 			expires_at = CASE WHEN stored.expires_at > @now THEN stored.expires_at ELSE excluded.expires_at END
 		RETURNING request_count, expires_at`,
-		database.Args{"key": limit.key, "now": now, "expiresAt": now.Add(limit.window)}).Scan(&counter).Error
+		database.Args{"key": limit.Key, "now": now, "expiresAt": now.Add(limit.Window)}).Scan(&counter).Error
 	if err != nil {
 		return err
 	}
-	if counter.RequestCount > limit.maxCount {
-		return apperror.New(http.StatusTooManyRequests, "rate_limited", "more than %d requests in %s", limit.maxCount, limit.window).
-			WithDetail("retryAfterSeconds", int(math.Ceil(counter.ExpiresAt.Sub(now).Seconds())))
+	if counter.RequestCount > limit.MaxCount {
+		return apperror.New(http.StatusTooManyRequests, "rate_limited", "more than %d requests in %s", limit.MaxCount, limit.Window).
+			WithDetail("retryAfterSeconds", roundUpToSeconds(counter.ExpiresAt.Sub(now)))
 	}
 	return nil
 }

@@ -56,7 +56,7 @@ const principalQuery = `
 	FROM sessions
 	LEFT JOIN memberships ON memberships.organization_id = sessions.organization_id AND memberships.id = sessions.membership_id
 	LEFT JOIN organizations ON organizations.id = sessions.organization_id
-	WHERE sessions.id = ? AND sessions.expires_at > ? AND memberships.active IS NOT FALSE`
+	WHERE sessions.id = ? AND sessions.expires_at > ? AND (memberships.active AND memberships.status = 'accepted') IS NOT FALSE`
 
 type principalRow struct {
 	UserID         uuid.UUID
@@ -81,7 +81,11 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Princi
 		return access.Principal{}, err
 	}
 
-	db, now := s.db.WithContext(ctx), s.now()
+	return LoadPrincipal(s.db.WithContext(ctx), sessionID, s.now())
+}
+
+// LoadPrincipal returns the current principal of the session and renews it. Error code: invalid_session.
+func LoadPrincipal(db *gorm.DB, sessionID uuid.UUID, now time.Time) (access.Principal, error) {
 	var row principalRow
 	result := db.Raw(principalQuery, sessionID, now).Scan(&row)
 	if result.Error != nil {
@@ -114,4 +118,17 @@ func (s *Service) SignOut(ctx context.Context, principal access.Principal) error
 	}
 	s.events.Publish(event.Event{Topic: event.TopicAccount, OrganizationID: principal.OrganizationID, UserID: principal.UserID})
 	return nil
+}
+
+// BindSession makes the principal's session act in a membership inside tx.
+// The user's sessions that have no membership yet follow it.
+func BindSession(tx *gorm.DB, principal access.Principal, organizationID, membershipID uuid.UUID) error {
+	return tx.Model(&Session{}).
+		Where("user_id = ? AND (id = ? OR membership_id IS NULL)", principal.UserID, principal.SessionID).
+		Updates(Session{OrganizationID: &organizationID, MembershipID: &membershipID}).Error
+}
+
+// RevokeMembershipSessions deletes the sessions that act in the membership inside tx.
+func RevokeMembershipSessions(tx *gorm.DB, organizationID, membershipID uuid.UUID) error {
+	return tx.Delete(&Session{}, "organization_id = ? AND membership_id = ?", organizationID, membershipID).Error
 }

@@ -1,0 +1,19 @@
+package receipt
+
+import (
+	"gorm.io/gorm"
+
+	"tillory/server/internal/store"
+)
+
+// RescaleCosts converts the cost of every receipt line inside tx. Drafts get a new version,
+// so one that was reviewed in the old currency is not posted. Error code: amount_too_large.
+func RescaleCosts(tx *gorm.DB, rescaling store.Rescaling) error {
+	err := tx.Exec("UPDATE receipts SET version = version + 1 WHERE organization_id = ? AND status = 'draft'", rescaling.OrganizationID).Error
+	if err != nil {
+		return err
+	}
+	return rescaling.RunUpdate(tx, `
+		UPDATE receipt_lines SET unit_cost = round(unit_cost * factor)
+		FROM rescaling WHERE organization_id = @organizationID RETURNING unit_cost AS amount`)
+}

@@ -1,0 +1,41 @@
+package store
+
+import (
+	"math"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tillory/server/internal/database"
+	"tillory/server/internal/money"
+)
+
+// Rescaling converts an organization's amounts to the minor units of a currency with another exponent.
+type Rescaling struct {
+	OrganizationID uuid.UUID
+	// ExponentDelta is the new exponent minus the old one.
+	ExponentDelta int
+}
+
+// ConvertAmount returns amount in the new minor units, rounded half away from zero.
+func (r Rescaling) ConvertAmount(amount int64) int64 {
+	if r.ExponentDelta < 0 {
+		return money.Prorate(amount, 1, int64(math.Pow10(-r.ExponentDelta)))
+	}
+	return amount * int64(math.Pow10(r.ExponentDelta))
+}
+
+// RunUpdate runs an UPDATE statement inside tx. The statement filters by @organizationID, multiplies
+// by the column factor of the relation rescaling, and returns each row's largest result as amount.
+// Error code: amount_too_large.
+func (r Rescaling) RunUpdate(tx *gorm.DB, statement string) error {
+	var maxAmount int64
+	err := tx.Raw(`
+		WITH rescaling AS (SELECT power(10.0, CAST(@exponentDelta AS integer)) AS factor), updated AS (`+statement+`)
+		SELECT coalesce(max(amount), 0) FROM updated`,
+		database.Args{"organizationID": r.OrganizationID, "exponentDelta": r.ExponentDelta}).Scan(&maxAmount).Error
+	if err != nil {
+		return err
+	}
+	return money.CheckAmount(maxAmount)
+}
