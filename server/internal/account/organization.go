@@ -13,6 +13,7 @@ import (
 	"tillory/server/internal/receipt"
 	"tillory/server/internal/schema"
 	"tillory/server/internal/shift"
+	"tillory/server/internal/stockcount"
 	"tillory/server/internal/store"
 )
 
@@ -76,6 +77,9 @@ func (s *Service) rescaleAmounts(tx *gorm.DB, rescaling store.Rescaling) error {
 		return err
 	}
 	if err := receipt.RescaleCosts(tx, rescaling); err != nil {
+		return err
+	}
+	if err := stockcount.RescaleCosts(tx, rescaling); err != nil {
 		return err
 	}
 	if err := shift.RescaleCash(tx, rescaling); err != nil {

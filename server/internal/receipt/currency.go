@@ -14,6 +14,6 @@ func RescaleCosts(tx *gorm.DB, rescaling store.Rescaling) error {
 		return err
 	}
 	return rescaling.RunUpdate(tx, `
-		UPDATE receipt_lines SET unit_cost = round(unit_cost * factor)
-		FROM rescaling WHERE organization_id = @organizationID RETURNING unit_cost AS amount`)
+		UPDATE receipt_lines SET unit_cost = round(unit_cost * factor), previous_cost = round(previous_cost * factor)
+		FROM rescaling WHERE organization_id = @organizationID RETURNING greatest(unit_cost, previous_cost) AS amount`)
 }
