@@ -141,3 +141,13 @@ func TestSaleDetailShowsItsRefunds(t *testing.T) {
 	require.Equal(t, []string{"Test user", "manager"}, []string{detail.CashierName, detail.Refunds[0].MemberName})
 	require.Equal(t, money.One, detail.Sale.Lines[0].RefundedQty)
 }
+
+func TestUnstorableHistoryParametersAreRefused(t *testing.T) {
+	shop := test.NewShop(t)
+	cursor, err := database.EncodeCursor(map[string]string{"d": "not a date"})
+	require.NoError(t, err)
+
+	for _, path := range []string{marchHistoryPath + "&cursor=" + cursor, "/sales?from=0000-01-01&to=2026-03-31"} {
+		shop.Owner.Get(path).RequireError(http.StatusBadRequest, "invalid_request")
+	}
+}

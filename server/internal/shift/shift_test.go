@@ -210,3 +210,10 @@ func TestListPagesNewestFirst(t *testing.T) {
 	require.Equal(t, r.opening.OpenedAt, first.Items[0].OpenedAt)
 	require.Equal(t, schema.ShiftPage{Items: []schema.Shift{r.getReport()}}, second)
 }
+
+func TestUnstorableOpeningTimeIsRefused(t *testing.T) {
+	r := newRegister(t)
+	r.opening.OpenedAt = time.Date(0, time.January, 1, 0, 0, 0, 0, time.UTC)
+
+	r.cashier.Put("/shifts/"+uuid.NewString(), r.opening).RequireError(http.StatusBadRequest, "invalid_request")
+}
