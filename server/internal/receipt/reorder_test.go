@@ -41,3 +41,23 @@ func TestReorderListAveragesOnlyTheLastFourWeeks(t *testing.T) {
 
 	require.Equal(t, 2*money.One, listReorderItems(shop)[0].DailySales)
 }
+
+func TestReorderListCoversTwoWeeksOfAProductThatRunsOut(t *testing.T) {
+	shop, milk := newShopWithMilk(t)
+	shop.PostNewReceipt(buildHeader(shop, "Dairy", ""), shop.BuildReceiptScan(milk.ID, 26*money.One))
+	shop.Sell(shop.BuildSale(test.BuildLine(milk, 20*money.One)))
+	shop.Server.Clock.Advance(10 * 24 * time.Hour)
+
+	require.Equal(t, []schema.ReorderItem{{
+		ProductID: milk.ID, Name: "Milk", Unit: schema.UnitPcs, Supplier: "Dairy", UnitCost: 100,
+		Quantity: 6 * money.One, DailySales: 2 * money.One, DaysLeft: new(3), SuggestedQty: 22 * money.One,
+	}}, listReorderItems(shop))
+}
+
+func TestReorderListOmitsAProductWithEnoughStock(t *testing.T) {
+	shop := test.NewShop(t)
+	milk := shop.AddStockedProduct("Milk", 100*money.One)
+	shop.Sell(shop.BuildSale(test.BuildLine(milk, 7*money.One)))
+
+	require.Equal(t, []schema.ReorderItem{}, listReorderItems(shop))
+}

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tillory/server/internal/access"
 	"tillory/server/internal/database"
 	"tillory/server/internal/schema"
 )
@@ -17,6 +18,11 @@ type Document struct {
 	Kind           schema.MovementKind
 	ID             uuid.UUID
 	MembershipID   uuid.UUID
+}
+
+// NewDocument returns the Document for movements that principal causes.
+func NewDocument(principal access.Principal, storeID uuid.UUID, kind schema.MovementKind, id uuid.UUID) Document {
+	return Document{OrganizationID: principal.OrganizationID, StoreID: storeID, Kind: kind, ID: id, MembershipID: principal.MembershipID}
 }
 
 // Movement is a signed change of one product's quantity. For offline work, OccurredAt precedes its arrival.
