@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"tillory/server/internal/event"
 	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 	"tillory/server/test"
@@ -190,4 +191,14 @@ func TestLateDiscardLeavesTheFollowUpOpen(t *testing.T) {
 	followUp := shop.EditReceipt(posted.ID, shop.BuildReceiptScan(milk.ID, money.One))
 
 	require.Equal(t, followUp, shop.EditReceipt(posted.ID, buildDiscard(shop)))
+}
+
+func TestEditIsAnnouncedToTheStore(t *testing.T) {
+	shop, milk := newShopWithMilk(t)
+	socket := shop.Server.OpenSocket(shop.Owner.Token)
+
+	shop.EditReceipt(uuid.New(), shop.BuildReceiptScan(milk.ID, money.One))
+
+	message, _ := socket.ReadUntilTopic(event.TopicDrafts)
+	require.Equal(t, shop.StoreID, message.StoreID)
 }

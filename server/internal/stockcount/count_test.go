@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"tillory/server/internal/event"
 	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 	"tillory/server/test"
@@ -264,4 +265,14 @@ func TestListSummarizesCounts(t *testing.T) {
 		ID: posted.ID, StoreID: shop.StoreID, Number: 1, Scope: schema.StockCountScopePartial,
 		Status: schema.StockCountStatusPosted, LineCount: 1, CreatedAt: posted.CreatedAt, PostedAt: posted.PostedAt,
 	}}, test.Decode[schema.StockCountPage](shop.Owner.Get("/stock-counts")).Items)
+}
+
+func TestEditIsAnnouncedToTheStore(t *testing.T) {
+	shop := newFixture(t)
+	socket := shop.Server.OpenSocket(shop.Owner.Token)
+
+	shop.editCount(uuid.New(), shop.buildScan(shop.milk, money.One))
+
+	message, _ := socket.ReadUntilTopic(event.TopicDrafts)
+	require.Equal(t, shop.StoreID, message.StoreID)
 }
