@@ -108,3 +108,8 @@ func (s *Server) CountRows(table string) int {
 	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
 	return int(rowCount)
 }
+
+// AttachServer returns a Server for a process that already listens at url. Only its clients and sockets work.
+func AttachServer(t testing.TB, url string) *Server {
+	return &Server{URL: url, t: t}
+}

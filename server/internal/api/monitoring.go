@@ -36,7 +36,7 @@ func recordRequest(c *gin.Context) {
 	route, status, duration := getRoute(c), c.Writer.Status(), time.Since(startedAt)
 	requestDuration.WithLabelValues(route, strconv.Itoa(status)).Observe(duration.Seconds())
 	attributes := []any{"route", route, "status", status, "duration_ms", duration.Milliseconds()}
-	if principal, isSignedIn := findPrincipal(c); isSignedIn {
+	if principal, _ := findPrincipal(c); principal.OrganizationID != uuid.Nil {
 		attributes = append(attributes, "organization_id", principal.OrganizationID)
 	}
 	if code := c.GetString(errorCodeKey); code != "" {

@@ -54,6 +54,9 @@ func (h *Handler) serveEvents(c *gin.Context) {
 		CheckOrigin: func(*http.Request) bool { return true },
 		Error:       func(_ http.ResponseWriter, _ *http.Request, _ int, err error) { renderMalformedRequest(c, err) },
 	}
+	// Created before the upgrade, after which http.Server.Shutdown no longer waits for this handler.
+	subscription := h.Events.NewSubscription()
+	defer subscription.Close()
 	connection, err := upgrader.Upgrade(c.Writer, c.Request, nil)
 	if err != nil {
 		return
@@ -62,8 +65,7 @@ func (h *Handler) serveEvents(c *gin.Context) {
 	openSocketCount.Inc()
 	defer openSocketCount.Dec()
 
-	s := &socket{connection: connection, sessions: h.Auth, bus: h.Events, subscription: h.Events.NewSubscription()}
-	defer s.subscription.Close()
+	s := &socket{connection: connection, sessions: h.Auth, bus: h.Events, subscription: subscription}
 	if err := s.readToken(); err != nil {
 		return
 	}

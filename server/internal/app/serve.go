@@ -14,7 +14,7 @@ import (
 )
 
 // shutdownTimeout is below the 30 seconds after which process supervisors commonly send SIGKILL.
-const shutdownTimeout = 25 * time.Second
+const shutdownTimeout = 20 * time.Second
 
 // Run serves Router on listener and runs the background work, until ctx is cancelled or a part fails.
 // It then finishes the requests in progress, sends their events, and closes the sockets.

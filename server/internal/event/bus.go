@@ -15,7 +15,8 @@ type Bus struct {
 	// The key is an organization's or a user's id.
 	subscriptionsByAddressee map[uuid.UUID]map[*Subscription]struct{}
 
-	stopped chan struct{}
+	stopped           chan struct{}
+	openSubscriptions sync.WaitGroup
 }
 
 // NewBus returns a Bus that holds published events until Start is called.

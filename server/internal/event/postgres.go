@@ -25,7 +25,8 @@ const (
 )
 
 // Start exchanges events with all instances through NOTIFY and LISTEN, which needs a connection
-// of its own to databaseURL. The function stop sends the remaining events and waits for the goroutines.
+// of its own to databaseURL. The function stop sends the remaining events
+// and waits until every Subscription is closed.
 func (b *Bus) Start(ctx context.Context, db *gorm.DB, databaseURL string) (stop func(), err error) {
 	connection, err := openListener(ctx, databaseURL)
 	if err != nil {
@@ -39,6 +40,7 @@ func (b *Bus) Start(ctx context.Context, db *gorm.DB, databaseURL string) (stop 
 		cancel()
 		group.Wait()
 		close(b.stopped)
+		b.openSubscriptions.Wait()
 	}, nil
 }
 

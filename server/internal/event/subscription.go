@@ -11,6 +11,7 @@ type Subscription struct {
 
 // NewSubscription returns a Subscription that receives nothing until SetAddressees is called.
 func (b *Bus) NewSubscription() *Subscription {
+	b.openSubscriptions.Add(1)
 	return &Subscription{bus: b, pending: newCoalescingSet()}
 }
 
@@ -37,9 +38,10 @@ func (s *Subscription) SetAddressees(addressees ...uuid.UUID) {
 	}
 }
 
-// Close removes s from its Bus.
+// Close removes s from its Bus. Call it once.
 func (s *Subscription) Close() {
 	s.SetAddressees()
+	s.bus.openSubscriptions.Done()
 }
 
 // Signal returns a channel that receives a value when TakeEvents may have events.

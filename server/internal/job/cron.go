@@ -12,8 +12,8 @@ import (
 	"gorm.io/gorm"
 )
 
-// expiringTables have an expires_at column, after which a row has no effect.
-var expiringTables = []string{"sign_in_codes", "sessions", "rate_limits"}
+// ExpiringTables have an expires_at column, after which a row has no effect.
+var ExpiringTables = []string{"sign_in_codes", "sessions", "rate_limits", "pin_attempts"}
 
 // RunCron runs the periodic jobs until ctx is cancelled. Every instance runs it.
 func RunCron(ctx context.Context, db *gorm.DB, now func() time.Time) error {
@@ -56,7 +56,7 @@ func RunExclusively(ctx context.Context, db *gorm.DB, name string, run func(tx *
 // DeleteExpiredRows deletes the codes, sessions, rate limits and lockouts that expired before now.
 // It skips locked rows, so it never waits for a sign-in or deadlocks with one.
 func DeleteExpiredRows(db *gorm.DB, now time.Time) error {
-	for _, table := range expiringTables {
+	for _, table := range ExpiringTables {
 		statement := fmt.Sprintf(
 			"DELETE FROM %[1]s WHERE ctid = ANY (ARRAY(SELECT ctid FROM %[1]s WHERE expires_at < ? FOR UPDATE SKIP LOCKED))", table)
 		if err := db.Exec(statement, now).Error; err != nil {
