@@ -35,12 +35,14 @@ const dashboardDaysStatement = `
 		GROUP BY local_date
 	) AS days`
 
+// Grouping inside the lateral subquery makes PostgreSQL look up each store's day in the index.
 const dashboardTopProductsStatement = `
 	SELECT sold.*, name, unit FROM (
-		SELECT product_id, sum(qty) AS qty, sum(total) AS revenue
-		FROM ` + storeClocksTable + `
-		JOIN sale_lines ON organization_id = @organizationID AND sale_lines.store_id = clocks.store_id AND local_date = today
-		WHERE product_id IS NOT NULL
+		SELECT product_id, sum(qty) AS qty, sum(revenue) AS revenue FROM ` + storeClocksTable + `, LATERAL (
+			SELECT product_id, sum(qty) AS qty, sum(total) AS revenue FROM sale_lines
+			WHERE organization_id = @organizationID AND store_id = clocks.store_id AND local_date = today AND product_id IS NOT NULL
+			GROUP BY product_id
+		) AS sold_in_store
 		GROUP BY product_id ORDER BY qty DESC, revenue DESC, product_id LIMIT @topCount
 	) AS sold
 	JOIN products ON organization_id = @organizationID AND id = product_id
