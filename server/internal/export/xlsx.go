@@ -94,12 +94,13 @@ func writeWorksheet(workbook *excelize.File, table table) error {
 
 // writeHeader sets the widths and writes the frozen first row.
 func writeHeader(workbook *excelize.File, stream *excelize.StreamWriter, table table) error {
+	font := excelize.Font{Bold: true, Family: "Calibri", Size: 11} // The family and size of the other cells.
 	row := make([]any, len(table.columns))
 	for index, column := range table.columns {
 		if err := stream.SetColWidth(index+1, index+1, float64(column.Width)); err != nil {
 			return err
 		}
-		styleID, err := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}, Alignment: getAlignment(column)})
+		styleID, err := workbook.NewStyle(&excelize.Style{Font: &font, Alignment: getAlignment(column)})
 		if err != nil {
 			return err
 		}
@@ -111,10 +112,14 @@ func writeHeader(workbook *excelize.File, stream *excelize.StreamWriter, table t
 	return stream.SetRow("A1", row)
 }
 
-// getAlignment indents, so that a number does not touch the text in the next column.
+// getAlignment indents text, so that it does not touch a number in the preceding column.
 func getAlignment(column schema.ExportColumn) *excelize.Alignment {
-	if column.Type == schema.ExportCellTypeNumber {
-		return &excelize.Alignment{Horizontal: "right", Indent: 1}
+	switch column.Type {
+	case schema.ExportCellTypeNumber:
+		return &excelize.Alignment{Horizontal: "right"}
+	case schema.ExportCellTypeDate:
+		return &excelize.Alignment{Horizontal: "left"}
+	default:
+		return &excelize.Alignment{Horizontal: "left", Indent: 1}
 	}
-	return &excelize.Alignment{Horizontal: "left"}
 }
