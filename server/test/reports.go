@@ -1,11 +1,13 @@
 package test
 
 import (
+	"net/http"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 )
 
@@ -23,4 +25,45 @@ func (s *Shop) SellAt(storeID uuid.UUID, createdAt string, lines ...schema.SaleL
 func (s *Shop) GetAnalytics(from, to string) schema.Analytics {
 	s.Server.t.Helper()
 	return Decode[schema.Analytics](s.Owner.Get("/analytics?from=" + from + "&to=" + to))
+}
+
+// RefundFirstLine refunds one unit of the first line of sold, in cash, as the owner.
+func (s *Shop) RefundFirstLine(sold schema.Sale, returnsToStock bool) {
+	s.Server.t.Helper()
+	s.Owner.Post("/sales/"+sold.ID.String()+"/refunds", schema.RefundInput{
+		ID: uuid.New(), Lines: []schema.RefundLineInput{{LineNumber: 1, Qty: money.One}},
+		Method: schema.RefundMethodCash, ReturnsToStock: returnsToStock,
+	}).RequireStatus(http.StatusCreated)
+}
+
+// PostDelivery posts a receipt of qty of productID from the supplier "Cocoa Ltd", with its document number "0042".
+func (s *Shop) PostDelivery(productID uuid.UUID, qty money.Decimal) schema.Receipt {
+	s.Server.t.Helper()
+	path, now := "/receipts/"+uuid.NewString(), s.Server.Clock.Now()
+	draft := Decode[schema.Receipt](s.Owner.Post(path+"/operations", schema.ReceiptOperations{
+		StoreID: s.StoreID,
+		Operations: []schema.ReceiptOperation{
+			{ID: uuid.New(), OccurredAt: now, Type: schema.ReceiptOperationTypeSetHeader, Supplier: new("Cocoa Ltd"), SupplierDocNo: new("0042")},
+			{ID: uuid.New(), OccurredAt: now, Type: schema.ReceiptOperationTypeAddQty, ProductID: &productID, QtyDelta: &qty},
+		},
+	}))
+	return Decode[schema.Receipt](s.Owner.Post(path+"/post", schema.DraftPosting{Version: draft.Version}))
+}
+
+// ReverseDelivery reverses a posted receipt, which leaves a new draft.
+func (s *Shop) ReverseDelivery(posted schema.Receipt) {
+	s.Server.t.Helper()
+	Decode[schema.Receipt](s.Owner.Post("/receipts/"+posted.ID.String()+"/reversal", schema.ReceiptReversal{DraftID: uuid.New()}))
+}
+
+// HandOverPaidElsewhere places an order of line for the customer "Ada", and hands it over without a sale.
+func (s *Shop) HandOverPaidElsewhere(line schema.SaleLineInput) {
+	s.Server.t.Helper()
+	order := Decode[schema.Order](s.Owner.Post("/orders", schema.OrderInput{
+		ID: uuid.New(), StoreID: s.StoreID, CustomerName: "Ada",
+		Lines: []schema.OrderLineInput{{ProductID: *line.ProductID, Qty: line.Qty, Price: line.Price}},
+	}))
+	for _, status := range []schema.OrderStatus{schema.OrderStatusConfirmed, schema.OrderStatusHandedOver} {
+		s.Owner.Post("/orders/"+order.ID.String()+"/status", schema.OrderStatusChange{Status: status}).RequireStatus(http.StatusOK)
+	}
 }

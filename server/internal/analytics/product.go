@@ -86,5 +86,8 @@ func readProductReport(tx *gorm.DB, scope Scope, productID uuid.UUID) (schema.Pr
 		}
 	}
 	err = tx.Raw(productReceiptsStatement, args).Scan(&report.LastReceipts).Error
+	for index, receipt := range report.LastReceipts {
+		report.LastReceipts[index].PostedAt = receipt.PostedAt.UTC()
+	}
 	return report, err
 }

@@ -193,3 +193,12 @@ func TestInvalidRangeIsRefused(t *testing.T) {
 		shop.Owner.Get("/analytics?"+query).RequireError(http.StatusUnprocessableEntity, "invalid_range")
 	}
 }
+
+func TestOrderPaidElsewhereIsReportedBesideTurnover(t *testing.T) {
+	shop, line := newShopWithLine(t)
+	shop.HandOverPaidElsewhere(line)
+
+	report := shop.GetAnalytics(today, today)
+
+	require.Equal(t, []int64{0, 250, 250}, []int64{report.Turnover, report.PaidElsewhere, report.ByCashier[0].PaidElsewhere})
+}

@@ -6,6 +6,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tillory/server/internal/money"
+	"tillory/server/internal/schema"
 	"tillory/server/test"
 )
 
@@ -50,4 +51,25 @@ func TestProductThatDoesNotTrackStockIsLeftOut(t *testing.T) {
 	shop.AddProduct(input)
 
 	require.Equal(t, [][]any{}, getSheet(t, shop, "stock", "Stock").Rows)
+}
+
+func TestMovementBalanceIncludesMovementsBeforeTheRange(t *testing.T) {
+	shop, line := newShopWithLine(t)
+	sold := shop.Sell(shop.BuildSale(line))
+	shop.SellAt(shop.StoreID, "2026-02-28T23:59:00+01:00", line, line)
+
+	require.Equal(t, [][]any{{now, "Main Street", "Dark chocolate", nil, "sale", -1.0, -3.0, sold.Number, "Test user", nil, nil, nil}},
+		getSheet(t, shop, "movements", "Movements").Rows)
+}
+
+func TestReorderExportHasTheSuggestionOfTheReorderList(t *testing.T) {
+	shop := test.NewShop(t)
+	input := test.BuildProduct("Tea", 200)
+	input.MinStock = 5 * money.One
+	shop.PostDelivery(shop.AddProduct(input).ID, money.One)
+	list := test.Decode[schema.ReorderList](shop.Owner.Get("/reorder-list?storeId=" + shop.StoreID.String()))
+	qty := float64(list.Items[0].SuggestedQty / money.One)
+
+	require.Equal(t, [][]any{{"Cocoa Ltd", "Main Street", "Tea", nil, nil, "pcs", qty, 1.0, qty, 1.0, 5.0, 0.0, nil}},
+		getSheet(t, shop, "reorder", "Reorder").Rows)
 }

@@ -71,7 +71,7 @@ func readSheet(t *testing.T, workbook *excelize.File, definition schema.ExportSh
 
 func TestFileAndJSONHaveTheSameCells(t *testing.T) {
 	shop := newTradingShop(t)
-	for _, dataSet := range dataSets {
+	for _, dataSet := range []string{"sales", "stock", "receipts", "orders", "movements", "reorder"} {
 		sheets := *getExport(shop.Owner, dataSet+marchQuery).Sheets
 		workbook := downloadWorkbook(t, shop, dataSet)
 
