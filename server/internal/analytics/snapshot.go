@@ -28,9 +28,14 @@ type Limiter struct {
 	slots *semaphore.Weighted
 }
 
-// NewLimiter returns a Limiter that uses at most maxConcurrentReads connections of db.
-func NewLimiter(db *gorm.DB, maxConcurrentReads int64) *Limiter {
-	return &Limiter{db: db, slots: semaphore.NewWeighted(maxConcurrentReads)}
+// NewLimiter returns a Limiter that uses at most maxConcurrentReads connections of db,
+// and at most a quarter of its pool, but always one.
+func NewLimiter(db *gorm.DB, maxConcurrentReads int) *Limiter {
+	slotCount := maxConcurrentReads
+	if pool, isPool := db.ConnPool.(*sql.DB); isPool {
+		slotCount = max(1, min(slotCount, pool.Stats().MaxOpenConnections/4))
+	}
+	return &Limiter{db: db, slots: semaphore.NewWeighted(int64(slotCount))}
 }
 
 // ReadSnapshot waits for a free slot, and then runs read on one snapshot. Error code: busy.

@@ -25,9 +25,9 @@ func TestSnapshotDoesNotSeeASaleCommittedDuringIt(t *testing.T) {
 	require.Equal(t, countBefore, countAfter)
 }
 
-func TestReadIsRefusedWhenNoSlotBecomesFree(t *testing.T) {
+func TestReadsBeyondAQuarterOfThePoolAreRefused(t *testing.T) {
 	shop, _ := newShopWithLine(t)
-	limiter := analytics.NewLimiter(shop.Server.DB, 1)
+	limiter := analytics.NewLimiter(shop.Server.DB, 10) // The test pool has four connections.
 
 	err := limiter.ReadSnapshot(t.Context(), func(*gorm.DB) error {
 		ctx, cancel := context.WithTimeout(t.Context(), 50*time.Millisecond)
