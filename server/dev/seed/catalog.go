@@ -95,10 +95,10 @@ func (s *seeder) createOpeningStock(store *seedStore) error {
 	var movements []stock.Movement
 	for _, item := range s.catalog {
 		finalStock := item.finalStock
-		if store.code != mainStreetCode && item.Active {
+		if !store.isMainStreet() && item.Active {
 			finalStock = item.MinStock + money.Decimal(1+s.random.IntN(12))*money.One
 		}
-		if quantity := finalStock - store.netChanges[item.id]; quantity != 0 {
+		if quantity := finalStock - store.getNetChange(item.id, s.endTime); quantity != 0 {
 			movements = append(movements, stock.Movement{ProductID: item.id, QuantityDelta: quantity, OccurredAt: s.simulatedTime})
 		}
 	}

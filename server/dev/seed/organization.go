@@ -44,17 +44,6 @@ func formatLogins() string {
 	return text
 }
 
-type seedStore struct {
-	id             uuid.UUID
-	name           string
-	code           string
-	hasShifts      bool
-	dailySaleCount int
-	sellerIDs      []uuid.UUID
-	// netChanges sums the scheduled movements by product id.
-	netChanges map[uuid.UUID]money.Decimal
-}
-
 // createOrganization writes rows directly, because the services choose store codes at random
 // and create users only after an SMS.
 func (s *seeder) createOrganization() error {
@@ -72,7 +61,7 @@ func (s *seeder) createOrganization() error {
 	riverside := &seedStore{name: "Riverside", code: "R3W8ZD", dailySaleCount: 12, hasShifts: true}
 	s.stores = []*seedStore{mainStreet, riverside}
 	for index, store := range s.stores {
-		store.id, store.netChanges = s.generateID(), map[uuid.UUID]money.Decimal{}
+		store.id, store.deviceID, store.changesByProductID = s.generateID(), s.generateID(), map[uuid.UUID][]stockChange{}
 		s.owner.Stores = append(s.owner.Stores, access.Store{ID: store.id, Name: store.name, TimeZone: timeZone, IsAssigned: true})
 		err := s.tx.Exec(`
 			INSERT INTO stores (organization_id, id, name, city, time_zone, code, shifts_enabled, created_at)

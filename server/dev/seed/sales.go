@@ -11,9 +11,11 @@ import (
 )
 
 const (
-	historyDayCount   = 60
-	openingHour       = 8
-	minSaleCountToday = 4
+	historyDayCount    = 60
+	openingHour        = 8
+	minSaleCountToday  = 4
+	cashPercentage     = 42
+	refundIntervalDays = 9
 )
 
 var (
@@ -29,17 +31,37 @@ var (
 
 func (s *seeder) scheduleSales(store *seedStore) {
 	for daysAgo := historyDayCount - 1; daysAgo >= 0; daysAgo-- {
-		for _, soldAt := range s.generateSaleTimes(store, daysAgo) {
+		var shiftID *uuid.UUID
+		if store.hasShifts && daysAgo > 0 && daysAgo <= shiftDayCount {
+			shiftID = new(s.scheduleShift(store, daysAgo))
+		}
+		for index, soldAt := range s.generateSaleTimes(store, daysAgo) {
 			input := s.generateSale(store, soldAt)
-			for _, line := range input.Lines {
-				store.netChanges[*line.ProductID] -= line.Qty
-			}
+			input.ShiftID = shiftID
+			store.recordSoldLines(input.Lines, soldAt)
 			s.schedule(soldAt, func(ctx context.Context) error {
 				_, _, err := s.sales.CreateSale(ctx, s.owner, input)
 				return err
 			})
+			if index == 0 && daysAgo%refundIntervalDays == 1 {
+				s.scheduleRefund(store, input)
+			}
 		}
 	}
+}
+
+// scheduleRefund takes back the first line of sold, shortly after the sale.
+func (s *seeder) scheduleRefund(store *seedStore, sold schema.SaleInput) {
+	line, refundedAt := sold.Lines[0], sold.CreatedAt.Add(20*time.Minute)
+	input := schema.RefundInput{
+		ID: s.generateID(), Lines: []schema.RefundLineInput{{LineNumber: 1, Qty: line.Qty}},
+		Method: schema.RefundMethod(sold.Method), ReturnsToStock: true, ShiftID: sold.ShiftID,
+	}
+	store.recordChange(*line.ProductID, line.Qty, refundedAt)
+	s.schedule(refundedAt, func(ctx context.Context) error {
+		_, _, err := s.sales.CreateRefund(ctx, s.owner, sold.ID, input)
+		return err
+	})
 }
 
 func (s *seeder) generateSaleTimes(store *seedStore, daysAgo int) []time.Time {
@@ -59,41 +81,37 @@ func (s *seeder) generateSaleTimes(store *seedStore, daysAgo int) []time.Time {
 }
 
 func (s *seeder) generateSale(store *seedStore, soldAt time.Time) schema.SaleInput {
-	input := schema.SaleInput{
-		ID:                  s.generateID(),
-		StoreID:             store.id,
-		Method:              schema.PaymentMethodCard,
-		TaxIncluded:         s.owner.Policy.TaxIncluded,
-		CreatedAt:           soldAt,
-		CashierMembershipID: new(store.getSellerID(soldAt)),
-	}
+	isDiscounted := s.random.IntN(40) == 0
+	var lines []schema.SaleLineInput
 	for _, item := range s.pickItems(1 + s.pickWeightedIndex(lineCountWeights)) {
-		input.Lines = append(input.Lines, s.generateLine(item))
-	}
-	// Cashiers may not give discounts, so the owner makes these sales.
-	if s.random.IntN(40) == 0 {
-		input.CashierMembershipID = &s.owner.MembershipID
-		for index, line := range input.Lines {
-			input.Lines[index].Discount = money.MultiplyPrice(line.Qty, line.Price) / 10
+		line := s.generateLine(item)
+		if isDiscounted {
+			line.Discount = money.MultiplyPrice(line.Qty, line.Price) / 10
 		}
+		lines = append(lines, line)
 	}
-	for _, line := range input.Lines {
-		input.Total += money.MultiplyPrice(line.Qty, line.Price) - line.Discount
+
+	input := s.buildCardSale(store, lines, soldAt)
+	if isDiscounted {
+		// Cashiers may not give discounts.
+		input.CashierMembershipID = &s.owner.MembershipID
 	}
-	if s.random.IntN(100) < 42 {
+	if s.random.IntN(100) < cashPercentage {
 		const banknote = 500
 		input.Method, input.Tendered = schema.PaymentMethodCash, new((input.Total+banknote-1)/banknote*banknote)
 	}
 	return input
 }
 
-// getSellerID divides the day between the store's first and last seller.
-func (store *seedStore) getSellerID(soldAt time.Time) uuid.UUID {
-	const changeoverHour = 14
-	if soldAt.Hour() < changeoverHour {
-		return store.sellerIDs[0]
+func (s *seeder) buildCardSale(store *seedStore, lines []schema.SaleLineInput, soldAt time.Time) schema.SaleInput {
+	input := schema.SaleInput{
+		ID: s.generateID(), StoreID: store.id, Lines: lines, Method: schema.PaymentMethodCard,
+		TaxIncluded: s.owner.Policy.TaxIncluded, CreatedAt: soldAt, CashierMembershipID: new(store.getSellerID(soldAt)),
 	}
-	return store.sellerIDs[len(store.sellerIDs)-1]
+	for _, line := range lines {
+		input.Total += money.MultiplyPrice(line.Qty, line.Price) - line.Discount
+	}
+	return input
 }
 
 // pickItems returns itemCount different items, by popularity.

@@ -14,8 +14,11 @@ import (
 	"tillory/server/internal/access"
 	"tillory/server/internal/app"
 	"tillory/server/internal/event"
+	"tillory/server/internal/order"
 	"tillory/server/internal/product"
+	"tillory/server/internal/receipt"
 	"tillory/server/internal/sale"
+	"tillory/server/internal/shift"
 )
 
 // Run seeds the database when it has no organization, and prints the test logins.
@@ -49,6 +52,9 @@ type seeder struct {
 
 	products *product.Service
 	sales    *sale.Service
+	orders   *order.Service
+	receipts *receipt.Service
+	shifts   *shift.Service
 
 	owner   access.Principal
 	stores  []*seedStore
@@ -74,6 +80,9 @@ func createShop(ctx context.Context, tx *gorm.DB, endTime time.Time) error {
 	now, events := func() time.Time { return s.simulatedTime }, event.NewBus()
 	s.products = product.NewService(tx, now, events, "")
 	s.sales = sale.NewService(tx, now, events)
+	s.orders = order.NewService(tx, now, events)
+	s.receipts = receipt.NewService(tx, now, events)
+	s.shifts = shift.NewService(tx, now, events)
 
 	if err := s.createOrganization(); err != nil {
 		return err
@@ -81,8 +90,10 @@ func createShop(ctx context.Context, tx *gorm.DB, endTime time.Time) error {
 	if err := s.createCatalog(ctx); err != nil {
 		return err
 	}
+	s.scheduleOrders()
 	for _, store := range s.stores {
 		s.scheduleSales(store)
+		s.scheduleReceipts(store)
 		if err := s.createOpeningStock(store); err != nil {
 			return err
 		}

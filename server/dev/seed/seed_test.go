@@ -31,6 +31,32 @@ func TestSeededShop(t *testing.T) {
 		}
 	})
 
+	t.Run("each PIN signs in its cashier", func(t *testing.T) {
+		for _, login := range logins {
+			if login.pin != "" {
+				response := server.NewClient("").Post("/auth/cashier", schema.CashierCredentials{StoreCode: mainStreetCode, PIN: login.pin})
+				cashier := server.NewClient(test.Decode[schema.CashierSessionToken](response).Token)
+				assert.Equal(t, login.name, test.Decode[schema.Me](cashier.Get("/me")).Membership.DisplayName)
+			}
+		}
+	})
+
+	t.Run("orders exist in every status", func(t *testing.T) {
+		assert.Equal(t, 5, queryCount(t, "SELECT count(DISTINCT status) FROM orders"))
+	})
+
+	t.Run("each store has a receipt draft", func(t *testing.T) {
+		assert.Equal(t, 2, queryCount(t, "SELECT count(DISTINCT store_id) FROM receipts WHERE status = 'draft'"))
+	})
+
+	t.Run("no shift is left open", func(t *testing.T) {
+		assert.Zero(t, queryCount(t, "SELECT count(*) FROM shifts WHERE closed_at IS NULL"))
+	})
+
+	t.Run("no opening stock is negative", func(t *testing.T) {
+		assert.Zero(t, queryCount(t, "SELECT count(*) FROM stock_movements WHERE kind = 'opening' AND quantity_delta < 0"))
+	})
+
 	t.Run("sales cover 60 days including today", func(t *testing.T) {
 		assert.Equal(t, 60, queryCount(t, "SELECT count(DISTINCT local_date) FROM sales WHERE local_date <= '2026-03-11'"))
 	})
