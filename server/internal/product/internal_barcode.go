@@ -44,7 +44,7 @@ func generateUnusedBarcodes(tx *gorm.DB, organizationID uuid.UUID, barcodeCount 
 	candidates := map[string]bool{}
 	for {
 		for len(candidates) < barcodeCount {
-			candidates[appendCheckDigit(fmt.Sprintf("%s%010d", internalBarcodePrefix, rand.Int64N(internalSerialCount)))] = true
+			candidates[AppendCheckDigit(fmt.Sprintf("%s%010d", internalBarcodePrefix, rand.Int64N(internalSerialCount)))] = true
 		}
 		barcodes := slices.Collect(maps.Keys(candidates))
 		owner, err := findBarcodeOwner(tx, organizationID, barcodes)
@@ -55,8 +55,8 @@ func generateUnusedBarcodes(tx *gorm.DB, organizationID uuid.UUID, barcodeCount 
 	}
 }
 
-// appendCheckDigit completes the first 12 digits of an EAN-13.
-func appendCheckDigit(digits string) string {
+// AppendCheckDigit completes the first 12 digits of an EAN-13.
+func AppendCheckDigit(digits string) string {
 	weights := [2]int{1, 3}
 	sum := 0
 	for index, digit := range digits {
