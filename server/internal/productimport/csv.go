@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"math"
+	"slices"
 	"strings"
 
 	"golang.org/x/text/encoding"
@@ -16,7 +17,8 @@ import (
 )
 
 const (
-	delimiters = ",;\t|"
+	// The comma is last, so it loses a tie: it also occurs in names and numbers.
+	delimiters = "\t;|,"
 	// delimiterSampleBytes is how much of the file decides its delimiter.
 	delimiterSampleBytes = 64 << 10
 )
@@ -45,13 +47,15 @@ func decodeText(content []byte) (string, error) {
 	return string(decoded), nil
 }
 
-// detectDelimiter returns the delimiter that gives the header with the most recognized columns.
-func detectDelimiter(sample string) rune {
-	bestDelimiter, bestScore := ',', headerScore{}
+// detectDelimiter returns the delimiter that gives the most recognized headers, and then splits the most rows.
+func detectDelimiter(sample string) (bestDelimiter rune) {
+	var bestScore []int
 	for _, delimiter := range delimiters {
 		// A wrong delimiter or the cut at the end of sample can fail; the rows before that still count.
 		head, _ := parseCSV(sample, delimiter, headerSearchRowCount)
-		if _, score := findHeader(head.records); score.isBetterThan(bestScore) {
+		_, header := findHeader(head.records)
+		splitRecords := slices.DeleteFunc(head.records, func(r record) bool { return len(r.cells) == 1 })
+		if score := []int{header.recognizedCount, len(splitRecords)}; slices.Compare(score, bestScore) > 0 {
 			bestDelimiter, bestScore = delimiter, score
 		}
 	}
