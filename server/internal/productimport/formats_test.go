@@ -134,9 +134,9 @@ func TestInvalidValueSkipsOnlyItsRow(t *testing.T) {
 }
 
 func TestWarningDoesNotSkipItsRow(t *testing.T) {
-	result := newImporter(t).importFile("Name,Barcode,Price,Cost,Stock\nTea,36000291452,2.10,0.125,1.5\n")
+	result := newImporter(t).importFile("Name,SKU,Barcode,Price,Cost,Stock\nTea,101.0,36000291452,2.10,0.125,1.5\n")
 
-	require.Equal(t, []string{"2 barcode_missing_zero", "2 cost_rounded", "2 fractional_stock"}, describeProblems(result))
+	require.Equal(t, []string{"2 sku_formatted_as_number", "2 barcode_missing_zero", "2 cost_rounded", "2 fractional_stock"}, describeProblems(result))
 	require.Equal(t, 1, result.CreateCount)
 }
 

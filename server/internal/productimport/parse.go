@@ -53,7 +53,7 @@ func parseRows(source *layout, organization schema.Organization, separator *sche
 	parentsByHandle := map[string]record{}
 	for _, current := range source.records {
 		parser.record, parser.parent, parser.row = current, record{}, &row{number: current.number}
-		handle := parser.getValue(roleHandle).text
+		handle := foldWord(parser.getValue(roleHandle).text)
 		if handle != "" && parser.getValue(roleName).text != "" {
 			parentsByHandle[handle] = current
 		}

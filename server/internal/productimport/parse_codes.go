@@ -18,6 +18,8 @@ var (
 	textMarkerPattern = regexp.MustCompile(`^(?:'(.+)|="(.*)")$`)
 	// A barcode that was formatted as a number: 4006381333931.00 or 4,006,381,333,931.
 	formattedBarcodePattern = regexp.MustCompile(`^(\d{7,}|\d{1,3}(?:[.,' ]\d{3}){2,})(?:[.,]00?)?$`)
+	// 10001.0 or 10,001. An SKU can really have this form, so it is not corrected.
+	formattedSKUPattern = regexp.MustCompile(`^(\d{3,}[.,]00?|\d{1,3}(,\d{3})+)$`)
 	// The digits as printed under the bars: 4 006381 333931.
 	spacedBarcodePattern = regexp.MustCompile(`^\d{1,6}( \d{1,6})+$`)
 	barcodeListPattern   = regexp.MustCompile(`^\d{8,}([ /]+\d{8,})+$`)
@@ -32,6 +34,8 @@ func (p *rowParser) parseSKU(source value) string {
 	source.text = removeTextMarker(source.text)
 	if scientificPattern.MatchString(source.text) {
 		p.skip("sku_shortened", source)
+	} else if formattedSKUPattern.MatchString(source.text) {
+		p.row.warn("sku_formatted_as_number", source.header, source.text)
 	}
 	p.checkText(source, maxSKULength)
 	return source.text
