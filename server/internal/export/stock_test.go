@@ -1,6 +1,7 @@
 package export_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -72,4 +73,18 @@ func TestReorderExportHasTheSuggestionOfTheReorderList(t *testing.T) {
 
 	require.Equal(t, [][]any{{"Cocoa Ltd", "Main Street", "Tea", nil, nil, "pcs", qty, 1.0, qty, 1.0, 5.0, 0.0, nil}},
 		getSheet(t, shop, "reorder", "Reorder").Rows)
+}
+
+func TestStockFileImportsIntoAnotherShopUnchanged(t *testing.T) {
+	source := test.NewShop(t)
+	input := test.BuildProduct("=Apples", 199_999, "036000291452", "4006381333931")
+	input.SKU, input.Category, input.Unit, input.MinStock = "007", "Fruit", schema.UnitKg, 2500
+	source.PostDelivery(source.AddProduct(input).ID, 1238)
+	file := test.File{ContentType: "application/octet-stream", Content: source.Owner.Get("/exports/stock/file" + marchQuery).Body}
+	target := source.Server.ConnectShop()
+
+	target.Owner.Upload(http.MethodPost, "/product-imports", file, map[string]string{"storeId": target.StoreID.String(), "dryRun": "false"}).
+		RequireStatus(http.StatusOK)
+
+	require.Equal(t, getSheet(t, source, "stock", "Stock"), getSheet(t, target, "stock", "Stock"))
 }
