@@ -4,6 +4,7 @@ import (
 	"crypto/sha256"
 	"encoding/hex"
 	"encoding/json"
+	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -137,6 +138,10 @@ func listProductIDs(lines []schema.SaleLineInput) []uuid.UUID {
 // hashContent is stored, so a new property of SaleInput must be omitted from JSON when it is absent.
 func hashContent(input schema.SaleInput) (string, error) {
 	input.CreatedAt = input.CreatedAt.UTC()
+	// An offset can move a valid timestamp out of the years that JSON can encode.
+	if year := input.CreatedAt.Year(); year < 0 || year > 9999 {
+		return "", apperror.New(http.StatusBadRequest, "invalid_request", "createdAt has the year %d in UTC", year)
+	}
 	encoded, err := json.Marshal(input)
 	hash := sha256.Sum256(encoded)
 	return hex.EncodeToString(hash[:]), err
