@@ -15,7 +15,7 @@ import (
 const (
 	// Without the client's own timeouts, an unresponsive Redis blocks Enqueue past its context's deadline.
 	redisTimeout = 3 * time.Second
-	// With asynq's exponential backoff, the last retry is about two days after the first attempt.
+	// With asynq's exponential backoff, the last retry is about 36 hours after the first attempt.
 	maxRetryCount = 15
 	jobTimeout    = time.Minute
 	// A completed task's id is kept this long, so a job that is dispatched twice runs once.
