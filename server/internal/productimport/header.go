@@ -58,6 +58,8 @@ func (r role) toField() schema.ImportField {
 }
 
 // When a file has several headers of one role, the one listed first is used.
+//
+//nolint:misspell // Half of the headers are Spanish.
 var headersByRole = map[role][]string{
 	roleName: {
 		"name", "item name", "product name", "title", "nombre", "nombre del producto", "nombre del artículo", "título",

@@ -4,7 +4,7 @@ import (
 	"archive/zip"
 	"encoding/xml"
 	"errors"
-	"io"
+	"fmt"
 	"io/fs"
 	"path"
 	"strconv"
@@ -34,6 +34,7 @@ func listVisibleSheets(archive *zip.Reader) ([]sheetLocation, error) {
 	var relationships struct {
 		Items []struct {
 			ID     string `xml:"Id,attr"`
+			Type   string `xml:"Type,attr"`
 			Target string `xml:"Target,attr"`
 		} `xml:"Relationship"`
 	}
@@ -50,12 +51,15 @@ func listVisibleSheets(archive *zip.Reader) ([]sheetLocation, error) {
 		if !isAbsolute {
 			partPath = path.Join("xl", partPath)
 		}
-		pathsByID[relationship.ID] = partPath
+		// A chart can also be a sheet.
+		if path.Base(relationship.Type) == "worksheet" {
+			pathsByID[relationship.ID] = partPath
+		}
 	}
 	var sheets []sheetLocation
 	for _, sheet := range workbook.Sheets {
-		if sheet.State == "" || sheet.State == "visible" {
-			sheets = append(sheets, sheetLocation{name: sheet.Name, path: pathsByID[sheet.RelationshipID]})
+		if partPath := pathsByID[sheet.RelationshipID]; partPath != "" && (sheet.State == "" || sheet.State == "visible") {
+			sheets = append(sheets, sheetLocation{name: sheet.Name, path: partPath})
 		}
 	}
 	return sheets, err
@@ -81,12 +85,12 @@ func scanNumberCells(archive *zip.Reader, sheetPath string) (cellsByRow map[int]
 	var rowNumber, columnNumber, styleID, valueCount int
 	var isNumber bool
 	for decoder := xml.NewDecoder(part); valueCount <= maxCellCount; {
-		token, err := decoder.Token()
-		if errors.Is(err, io.EOF) {
-			return cellsByRow, nil
-		}
+		token, err := decoder.RawToken()
 		if err != nil {
-			return nil, err
+			return nil, fmt.Errorf("read %s to the end of its root element: %w", sheetPath, err)
+		}
+		if end, _ := token.(xml.EndElement); end.Name.Local == "worksheet" {
+			return cellsByRow, nil
 		}
 		// A row or cell without the attribute r follows its predecessor.
 		switch element, _ := token.(xml.StartElement); element.Name.Local {
