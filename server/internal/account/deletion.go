@@ -2,6 +2,7 @@ package account
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,7 @@ import (
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/auth"
 	"tillory/server/internal/event"
+	"tillory/server/internal/product"
 	"tillory/server/internal/schema"
 	"tillory/server/internal/store"
 	"tillory/server/internal/team"
@@ -50,6 +52,13 @@ func (s *Service) DeleteAccount(ctx context.Context, principal access.Principal,
 	s.events.Publish(event.Event{Topic: event.TopicAccount, UserID: principal.UserID})
 	for _, organization := range organizations {
 		s.events.Publish(event.Event{Topic: event.TopicAccount, OrganizationID: organization.ID})
+		if !organization.IsOwned {
+			continue
+		}
+		// The account is deleted and the caller cannot retry, so a failure is left to the operator.
+		if err := product.RemoveOrganizationPhotos(s.photoDirectory, organization.ID); err != nil {
+			slog.ErrorContext(ctx, "remove photos of deleted organization", "organization_id", organization.ID, "error", err)
+		}
 	}
 	return nil
 }

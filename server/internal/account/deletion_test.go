@@ -3,12 +3,15 @@ package account_test
 import (
 	"fmt"
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"tillory/server/internal/app"
 	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 	"tillory/server/test"
@@ -123,6 +126,19 @@ func TestDeletingAnOrganizationRemovesAllOfItsRows(t *testing.T) {
 	deleteAccount(shop.Owner.Client, true).RequireStatus(http.StatusNoContent)
 
 	require.Empty(t, findTablesContaining(t, shop.Server, shop.OrganizationID.String()))
+}
+
+func TestOnlyTheOwnersDeletionRemovesProductPhotos(t *testing.T) {
+	rootDirectory := t.TempDir()
+	shop := test.NewServer(t, func(dependencies *app.Dependencies) { dependencies.PhotoDirectory = rootDirectory }).ConnectShop()
+	photoDirectory := filepath.Join(rootDirectory, shop.OrganizationID.String())
+	require.NoError(t, os.Mkdir(photoDirectory, 0o700))
+
+	deleteAccount(shop.AddMember(schema.RoleManager, shop.StoreID).Client, true).RequireStatus(http.StatusNoContent)
+	require.DirExists(t, photoDirectory)
+
+	deleteAccount(shop.Owner.Client, true).RequireStatus(http.StatusNoContent)
+	require.NoDirExists(t, photoDirectory)
 }
 
 func TestDeletingAnOrganizationLeavesOthers(t *testing.T) {

@@ -12,12 +12,13 @@ import (
 
 // Service holds the account operations.
 type Service struct {
-	db     *gorm.DB
-	now    func() time.Time
-	events *event.Bus
+	db             *gorm.DB
+	now            func() time.Time
+	events         *event.Bus
+	photoDirectory string
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, now func() time.Time, events *event.Bus) *Service {
-	return &Service{db: db, now: now, events: events}
+func NewService(db *gorm.DB, now func() time.Time, events *event.Bus, photoDirectory string) *Service {
+	return &Service{db: db, now: now, events: events, photoDirectory: photoDirectory}
 }

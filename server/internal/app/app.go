@@ -55,7 +55,7 @@ func New(dependencies Dependencies) (*App, error) {
 	services := &api.Handler{
 		DB:             db,
 		Events:         events,
-		Accounts:       account.NewService(db, now, events),
+		Accounts:       account.NewService(db, now, events, dependencies.PhotoDirectory),
 		Analytics:      analytics.NewService(db, now),
 		Auth:           auth.NewService(db, now, events, dependencies.SMSSender, dependencies.Auth),
 		Exports:        export.NewService(db, now),
