@@ -3,6 +3,7 @@ package productimport
 import (
 	"context"
 	"log/slog"
+	"net/http"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -27,9 +28,18 @@ type Request struct {
 	Options  schema.ProductImportOptions
 }
 
+// parsedImport is a file that is ready to be compared with the catalog.
+type parsedImport struct {
+	rows          []*row
+	barcodeOwners []schema.ImportBarcodeOwner
+	// currency is the one in whose minor units the rows have their prices.
+	currency string
+	document stock.Document
+}
+
 // ImportProducts previews the file, or imports its valid rows in one transaction.
 // It needs manageProducts and the store. docs/import.md describes the rules.
-// Error codes: ambiguous_number, damaged_file, empty_file, file_too_large, invalid_encoding, invalid_options,
+// Error codes: ambiguous_number, busy, damaged_file, empty_file, file_too_large, invalid_encoding, invalid_options,
 // malformed_csv, missing_column, store_group_required, too_many_rows, unknown_store_group, unsupported_file.
 func (s *Service) ImportProducts(ctx context.Context, principal access.Principal, request Request) (schema.ProductImportResult, error) {
 	targetStore, err := principal.RequireStore(request.StoreID)
@@ -51,7 +61,8 @@ func (s *Service) ImportProducts(ctx context.Context, principal access.Principal
 		return schema.ProductImportResult{}, err
 	}
 
-	document := stock.Document{
+	parsed := parsedImport{rows: rows, barcodeOwners: request.Options.BarcodeOwners, currency: organization.Currency}
+	parsed.document = stock.Document{
 		OrganizationID: principal.OrganizationID, StoreID: request.StoreID,
 		Kind: schema.MovementKindOpening, ID: uuid.New(), MembershipID: principal.MembershipID,
 	}
@@ -59,7 +70,7 @@ func (s *Service) ImportProducts(ctx context.Context, principal access.Principal
 	if request.IsDryRun {
 		run = s.previewRows
 	}
-	importPlan, movements, err := run(db, document, rows, request.Options.BarcodeOwners)
+	importPlan, movements, err := run(db, parsed)
 	if err != nil {
 		return schema.ProductImportResult{}, err
 	}
@@ -104,24 +115,33 @@ func readRows(request Request, organization schema.Organization, storeName strin
 	return rows, result, err
 }
 
-func loadPlan(db *gorm.DB, organizationID uuid.UUID, rows []*row, barcodeOwners []schema.ImportBarcodeOwner) (*plan, error) {
+func loadPlan(db *gorm.DB, parsed parsedImport) (*plan, error) {
+	organizationID := parsed.document.OrganizationID
+	organization, err := store.GetOrganization(db, organizationID)
+	if err != nil {
+		return nil, err
+	}
+	if organization.Currency != parsed.currency {
+		return nil, apperror.New(http.StatusServiceUnavailable, "busy", "the currency changed during the import; retry the request")
+	}
 	var products []*product.Product
 	if err := db.Where("organization_id = ? AND NOT deleted", organizationID).Order("id").Find(&products).Error; err != nil {
 		return nil, err
 	}
-	return buildPlan(rows, products, barcodeOwners), nil
+	return buildPlan(parsed.rows, products, parsed.barcodeOwners), nil
 }
 
-func (s *Service) previewRows(db *gorm.DB, document stock.Document, rows []*row, barcodeOwners []schema.ImportBarcodeOwner) (*plan, []stock.Movement, error) {
-	importPlan, err := loadPlan(db, document.OrganizationID, rows, barcodeOwners)
+func (s *Service) previewRows(db *gorm.DB, parsed parsedImport) (*plan, []stock.Movement, error) {
+	importPlan, err := loadPlan(db, parsed)
 	if err != nil {
 		return nil, nil, err
 	}
-	movements, err := importPlan.listOpeningMovements(db, document, s.now())
+	movements, err := importPlan.listOpeningMovements(db, parsed.document, s.now())
 	return importPlan, movements, err
 }
 
-func (s *Service) applyRows(db *gorm.DB, document stock.Document, rows []*row, barcodeOwners []schema.ImportBarcodeOwner) (*plan, []stock.Movement, error) {
+func (s *Service) applyRows(db *gorm.DB, parsed parsedImport) (*plan, []stock.Movement, error) {
+	document := parsed.document
 	var importPlan *plan
 	var products []*product.Product
 	var movements []stock.Movement
@@ -130,7 +150,7 @@ func (s *Service) applyRows(db *gorm.DB, document stock.Document, rows []*row, b
 		if err != nil {
 			return err
 		}
-		if importPlan, err = loadPlan(tx, document.OrganizationID, rows, barcodeOwners); err != nil {
+		if importPlan, err = loadPlan(tx, parsed); err != nil {
 			return err
 		}
 		products = importPlan.listProductsToWrite()
