@@ -37,8 +37,6 @@ import (
 
 // Handler implements the generated StrictServerInterface, with one file for each business area.
 type Handler struct {
-	StrictServerInterface
-
 	DB             *gorm.DB
 	Events         *event.Bus
 	Accounts       *account.Service
