@@ -1,0 +1,40 @@
+const path = require('node:path');
+
+// Absolute, because the dev entry in dev/ reuses this configuration.
+const resolveAsset = (name) => path.join(__dirname, 'assets', name);
+
+const BRAND_COLOR = '#9D00FF';
+const APP_ID = 'app.tillory';
+const CAMERA_PERMISSION = 'Tillory uses the camera to scan barcodes and to take product photos.';
+
+// Firebase's plugins fail without its files, so they join only a build that has them.
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
+const firebasePlugins =
+  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : [];
+
+module.exports = {
+  name: 'Tillory',
+  slug: 'tillory',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: resolveAsset('icon.png'),
+  ios: { bundleIdentifier: APP_ID, googleServicesFile: GOOGLE_SERVICES_PLIST },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    ['expo-splash-screen', { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR }],
+    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    ...firebasePlugins,
+  ],
+};
