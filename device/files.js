@@ -1,0 +1,35 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Not Paths.cache: the system may empty that, and the register must start offline.
+function openDirectory() {
+  const directory = new Directory(Paths.document, 'workspace');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+const getFile = (name) => new File(openDirectory(), name);
+
+function write(name, text, options) {
+  const file = getFile(name);
+  if (!file.exists) {
+    file.create();
+  }
+  file.write(text, options);
+}
+
+/** The text files that hold the catalog and stock caches. */
+export const files = {
+  listNames: async () =>
+    openDirectory()
+      .list()
+      .map((entry) => entry.name),
+
+  async readText(name) {
+    const file = getFile(name);
+    return file.exists ? file.text() : null;
+  },
+
+  writeText: async (name, text) => write(name, text),
+  appendText: async (name, text) => write(name, text, { append: true }),
+  remove: async (name) => getFile(name).delete(),
+};

@@ -1,0 +1,17 @@
+import { File } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import { prepareSharedFile } from './sharing';
+
+/** `width` and `height` are the page size in points, and default to US Letter. */
+export const printing = {
+  printHtml: ({ html, width, height }) => printAsync({ html, width, height }),
+
+  async sharePdf({ html, width, height, fileName }) {
+    const { uri } = await printToFileAsync({ html, width, height });
+    const file = prepareSharedFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+};

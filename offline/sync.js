@@ -1,0 +1,71 @@
+import { AppState } from 'react-native';
+
+import { openEventSocket } from './eventSocket';
+import { createRetryingTask } from './tasks';
+
+/**
+ * Keeps the workspace current for the session of token, and returns the function that stops it.
+ * A query's key starts with the topic that invalidates it.
+ */
+export function startSync({ services, workspace, token }) {
+  const { apiUrl, connection, device, reportError, session } = services;
+  const tasksByName = new Map();
+
+  // Each kind of work retries by itself, so one that keeps failing does not hold up the others.
+  function runTask(name, task) {
+    if (!tasksByName.has(name)) {
+      tasksByName.set(name, createRetryingTask(task, reportError));
+    }
+    tasksByName.get(name).run();
+  }
+
+  const refreshAccount = () => runTask('account', session.refresh);
+  const syncCatalog = () => runTask('catalog', workspace.catalog.sync);
+  const syncStock = (storeId) => runTask(`stock/${storeId}`, () => workspace.stockLevels.sync(storeId));
+  const syncAllStock = () => workspace.listStockStoreIds().forEach(syncStock);
+
+  function syncEverything() {
+    workspace.flush();
+    refreshAccount();
+    syncCatalog();
+    syncAllStock();
+  }
+
+  function handleEvent({ topic, storeId }) {
+    if (topic === 'ready') {
+      syncEverything();
+    } else if (topic === 'account') {
+      refreshAccount();
+    } else if (topic === 'catalog') {
+      syncCatalog();
+    } else if (topic === 'stock' && storeId) {
+      syncStock(storeId);
+    } else if (topic === 'stock') {
+      syncAllStock();
+    }
+    // Letting a running request finish keeps a steady stream of events from starving a slow report.
+    workspace.queryClient.invalidateQueries(topic === 'ready' ? {} : { queryKey: [topic] }, { cancelRefetch: false });
+  }
+
+  // A request tells a revoked token from a lost connection, and updates the connection state.
+  const socket = openEventSocket({ apiUrl, token, onEvent: handleEvent, onDisconnect: refreshAccount });
+
+  function resume() {
+    socket.reconnect();
+    syncEverything();
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
+  const unsubscribers = [
+    device.network.subscribe((isConnected) => (isConnected ? resume() : connection.setState({ isOnline: false }))),
+    session.store.subscribe(({ me }) => me && syncAllStock()),
+  ];
+  syncEverything();
+
+  return function stopSync() {
+    socket.close();
+    appStateSubscription.remove();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    tasksByName.forEach((task) => task.stop());
+  };
+}

@@ -1,0 +1,100 @@
+import { createStore } from 'zustand';
+
+import { decodeRecord, encodeRecord } from './records';
+import { serializeTask } from './tasks';
+
+// The log is rewritten at start-up once it holds this many rows more than the table.
+const MAX_SUPERSEDED_ROWS = 5000;
+
+const isPage = (page) => Array.isArray(page.items) && typeof page.cursor === 'string';
+
+/**
+ * Keeps a copy of a server table that syncs by cursor. On disk it is a log with one page
+ * on each line, so a small change appends a line and never rewrites the file.
+ * `onChange` receives `{ previous, next }` for each changed row, or null after a reset.
+ */
+export function createSyncedTable({ fileName, files, fetchPage, getId, onChange, reportError }) {
+  const rowsById = new Map();
+  const store = createStore(() => ({ revision: 0, syncedAt: null, syncError: null }));
+  let cursor;
+  let isFileCurrent = true;
+
+  function applyPage(page) {
+    if (page.reset) {
+      rowsById.clear();
+    }
+    const changes = [];
+    for (const next of page.items) {
+      changes.push({ previous: rowsById.get(getId(next)), next });
+      rowsById.set(getId(next), next);
+    }
+    for (const id of page.deletedIds ?? []) {
+      changes.push({ previous: rowsById.get(id) });
+      rowsById.delete(id);
+    }
+    cursor = page.cursor;
+    return page.reset ? null : changes;
+  }
+
+  async function savePage(page) {
+    try {
+      if (isFileCurrent && !page.reset) {
+        await files.appendText(fileName, `${encodeRecord(page)}\n`);
+      } else {
+        await files.writeText(fileName, `${encodeRecord({ ...page, items: [...rowsById.values()] })}\n`);
+      }
+      isFileCurrent = true;
+    } catch (error) {
+      // The rows stay usable in memory. Appending after the gap would lose this page for good.
+      isFileCurrent = false;
+      reportError(error);
+    }
+  }
+
+  /** Replays the log up to its first damaged line. The next sync downloads the rest again. */
+  async function load() {
+    const lines = (await files.readText(fileName))?.split('\n').filter(Boolean) ?? [];
+    let loggedRowCount = 0;
+    let syncedAt = null;
+    for (const line of lines) {
+      const page = decodeRecord(line, isPage);
+      if (!page) {
+        isFileCurrent = false;
+        break;
+      }
+      applyPage(page);
+      loggedRowCount += page.items.length + 1;
+      syncedAt = page.syncedAt;
+    }
+    isFileCurrent &&= loggedRowCount - rowsById.size < MAX_SUPERSEDED_ROWS;
+    store.setState({ syncedAt });
+  }
+
+  async function pullPage() {
+    const page = await fetchPage(cursor);
+    const changes = applyPage(page);
+    const hasChanged = changes?.length !== 0;
+    if (hasChanged) {
+      onChange?.(changes);
+    }
+    const { revision, syncedAt: previousSyncedAt } = store.getState();
+    const syncedAt = page.hasMore ? previousSyncedAt : new Date().toISOString();
+    store.setState({ revision: revision + Number(hasChanged), syncedAt, syncError: null });
+    await savePage({ ...page, syncedAt });
+    return page.hasMore;
+  }
+
+  const sync = serializeTask(async () => {
+    try {
+      let hasMore = true;
+      while (hasMore) {
+        hasMore = await pullPage();
+      }
+    } catch (syncError) {
+      store.setState({ syncError });
+      throw syncError;
+    }
+  });
+
+  return { store, rowsById, load, sync };
+}

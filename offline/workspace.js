@@ -1,0 +1,74 @@
+import { createCart } from './cart';
+import { createCatalog } from './catalog';
+import { createOutbox } from './outbox';
+import { createQueryClient } from './queryClient';
+import { createStockLevels } from './stockLevels';
+import { createStoreSelection } from './storeSelection';
+
+/**
+ * Returns the key of everything that may be cached for me. Phones are shared, so a change
+ * of organization, role or stores starts a new workspace and deletes the old caches.
+ */
+export function getWorkspaceKey({ user, membership, organization, stores }) {
+  if (!membership) {
+    return user.id;
+  }
+  // An owner has every store, so adding one hides nothing.
+  const storeIds = membership.role === 'owner' ? [] : stores.map(({ id }) => id);
+  return [organization.id, membership.role, ...storeIds].join('_');
+}
+
+/**
+ * Loads everything that the screens read and write for one key. The source is the server or the sample store:
+ * `{ isSample, api, files, filePrefix, toAccount }`, where toAccount maps GET /me to the account that screens see.
+ */
+export async function openWorkspace({ services, source }) {
+  const { reportError, session } = services;
+  const { api, files, filePrefix } = source;
+
+  function getAccount() {
+    const { me } = session.store.getState();
+    return me && source.toAccount(me);
+  }
+
+  function listStockStoreIds() {
+    const account = getAccount();
+    return account?.permissions.includes('viewStock') ? account.stores.map(({ id }) => id) : [];
+  }
+
+  const organizationId = getAccount().organization.id;
+  const queryClient = createQueryClient();
+  const catalog = createCatalog({ api, files, filePrefix, reportError });
+  const stockLevels = createStockLevels({ api, files, filePrefix, reportError });
+  const storeSelection = createStoreSelection({ isPersistent: !source.isSample, reportError });
+  const outbox = createOutbox({ api, organizationId, getAccount, reportError });
+  const cart = createCart({ organizationId, outbox, reportError });
+
+  await Promise.all([
+    catalog.load(),
+    ...listStockStoreIds().map(stockLevels.load),
+    storeSelection.load(),
+    outbox.load().then(cart.load),
+  ]);
+
+  return {
+    isSample: source.isSample,
+    toAccount: source.toAccount,
+    api,
+    queryClient,
+    catalog,
+    stockLevels,
+    storeSelection,
+    outbox,
+    cart,
+    listStockStoreIds,
+
+    /** Sends the work that is queued on this phone. It never rejects. */
+    flush: () => outbox.flush(),
+
+    close() {
+      outbox.stop();
+      queryClient.clear();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import moment from 'moment-timezone';
+
+import { toMajorUnits } from './money';
+
+/** Returns the functions that turn amounts, quantities and times into text for one locale and organization. */
+export function createFormatter({ locale, currency, currencyExponent, timeZone, t }) {
+  // The exponent is passed in, because Intl's own differs from ISO 4217 for some currencies.
+  const createCurrencyFormat = (fractionDigits) =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+  const currencyFormat = createCurrencyFormat(currencyExponent);
+  const wholeCurrencyFormat = createCurrencyFormat(0);
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+
+  const formatMoney = (amount) => currencyFormat.format(toMajorUnits(amount, currencyExponent));
+  const formatNumber = (value) => numberFormat.format(value);
+
+  return {
+    formatMoney,
+    formatNumber,
+    formatWholeMoney: (amount) => wholeCurrencyFormat.format(toMajorUnits(amount, currencyExponent)),
+    formatPercent: (percentage) => t('format.percent', { value: formatNumber(percentage) }),
+    formatQuantity: (quantity, unit) => t(`format.quantity.${unit}`, { value: formatNumber(quantity) }),
+    formatUnitPrice: (price, unit) => t(`format.unitPrice.${unit}`, { price: formatMoney(price) }),
+    /** Formats a YYYY-MM-DD date with one of the patterns under `format.date`. */
+    formatDate: (date, pattern = 'medium') => moment.utc(date).format(t(`format.date.${pattern}`)),
+    formatTime: (instant, zone = timeZone) => moment.tz(instant, zone).format('LT'),
+    formatDateTime: (instant, zone = timeZone) => moment.tz(instant, zone).format(t('format.dateTime')),
+    formatTimeAgo: (instant) => moment.min(moment(instant), moment()).fromNow(),
+  };
+}
