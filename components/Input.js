@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme';
+import { Icon } from './Icon';
+
+/** A bordered text input without a visible label. `leading` and `trailing` sit inside the border. */
+export function Input({ label, icon, leading, trailing, hasError, onFocus, onBlur, style, inputStyle, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[inputFrameStyle, isFocused && styles.focused, hasError && styles.invalid, style]}>
+      {icon ? <Icon name={icon} color={colors.textSecondary} /> : leading}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
+        style={[styles.input, props.multiline && styles.multiline, inputStyle]}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export const inputFrameStyle = {
+  minHeight: sizes.input,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.inline,
+  paddingLeft: 14,
+  paddingRight: spacing.tight,
+  borderRadius: radii.input,
+  borderWidth: 1,
+  borderColor: colors.inputBorder,
+  backgroundColor: colors.card,
+};
+
+const styles = StyleSheet.create({
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2,
+    paddingVertical: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: spacing.gap, textAlignVertical: 'top' },
+});

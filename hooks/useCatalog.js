@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkspace } from './useWorkspace';
+
+/** Returns the product, or undefined. It renders again only when that product changes. */
+export function useProduct(productId) {
+  const { catalog } = useWorkspace();
+  return useStore(catalog.store, () => catalog.getProduct(productId));
+}
+
+/** Returns the products that match query, by name. An empty query matches all. */
+export function useProductSearch(query) {
+  const { catalog } = useWorkspace();
+  const revision = useStore(catalog.store, (state) => state.revision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalog changes in place, and revision says when
+  return useMemo(() => catalog.search(query), [catalog, query, revision]);
+}
+
+/** `isLoading` and `error` concern only the first download; after it the catalog works offline. */
+export function useCatalogStatus() {
+  const { catalog } = useWorkspace();
+  const isDownloaded = useStore(catalog.store, (state) => state.syncedAt !== null);
+  const error = useStore(catalog.store, (state) => (state.syncedAt === null ? state.syncError : null));
+  const productCount = useStore(catalog.store, catalog.countProducts);
+  return { isLoading: !isDownloaded && !error, error, productCount };
+}
+
+/** Returns a function that downloads catalog and stock changes now. It rejects when that fails. */
+export function useRefreshCatalog() {
+  const { catalog, listStockStoreIds, stockLevels } = useWorkspace();
+  return () => Promise.all([catalog.sync(), ...listStockStoreIds().map(stockLevels.sync)]);
+}
+
+/** Returns a function that finds the product with a whole barcode, without a request. */
+export function useFindByBarcode() {
+  return useWorkspace().catalog.findByBarcode;
+}

@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { phoneServices } from './device';
+import { crashReporter } from './device/crashReporter';
+import { createServices } from './offline/services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl?.startsWith('https://')) {
+  throw new Error('EXPO_PUBLIC_API_URL must be an https address');
+}
+const services = createServices({ apiUrl, device: { ...phoneServices, crashReporter } });
+
+registerRootComponent(() => <App services={services} />);

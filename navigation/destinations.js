@@ -1,0 +1,21 @@
+/** The icon and tone of each route that Home and More link to. Its label is `destinations.<route name>`. */
+export const DESTINATIONS = {
+  Analytics: { icon: 'stats-chart-outline', tone: 'violet' },
+  SalesHistory: { icon: 'receipt-outline', tone: 'blue' },
+  Shifts: { icon: 'time-outline', tone: 'amber' },
+  Export: { icon: 'share-outline', tone: 'green' },
+  Products: { icon: 'pricetags-outline', tone: 'pink' },
+  Stock: { icon: 'cube-outline', tone: 'blue' },
+  Receipts: { icon: 'download-outline', tone: 'green' },
+  StockCounts: { icon: 'clipboard-outline', tone: 'amber' },
+  Transfer: { icon: 'swap-horizontal-outline', tone: 'violet' },
+  Reorder: { icon: 'cart-outline', tone: 'pink' },
+  Import: { icon: 'document-text-outline', tone: 'blue' },
+  UnknownBarcodes: { icon: 'barcode-outline', tone: 'amber' },
+  Team: { icon: 'people-outline', tone: 'green' },
+  Stores: { icon: 'storefront-outline', tone: 'violet' },
+  RegisterSettings: { icon: 'options-outline', tone: 'pink' },
+  Devices: { icon: 'phone-portrait-outline', tone: 'blue' },
+  Sync: { icon: 'sync-outline', tone: 'grey' },
+  Settings: { icon: 'settings-outline', tone: 'grey' },
+};

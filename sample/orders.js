@@ -1,0 +1,3 @@
+export const ordersApi = {
+  getOrderSummary: async () => ({ items: [] }),
+};

@@ -1,0 +1,6 @@
+/** The screens before sign-in. The first is the initial one. */
+export const authRoutes = [
+  { name: 'Welcome', getComponent: () => require('./WelcomeScreen').WelcomeScreen },
+  { name: 'PhoneSignIn', getComponent: () => require('./PhoneSignInScreen').PhoneSignInScreen },
+  { name: 'SignInCode', getComponent: () => require('./SignInCodeScreen').SignInCodeScreen },
+];

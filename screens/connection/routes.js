@@ -1,0 +1,3 @@
+export const connectionRoutes = [
+  { name: 'ConnectStore', getComponent: () => require('./ConnectStoreScreen').ConnectStoreScreen },
+];

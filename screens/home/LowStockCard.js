@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CountCard } from './CountCard';
+import { useCatalogStatus, useProductSearch } from '../../hooks/useCatalog';
+import { useSelectedStore } from '../../hooks/useSelectedStore';
+import { useLowStockCounts } from '../../hooks/useStockLevels';
+
+export function LowStockCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { filteredStores } = useSelectedStore();
+  const { isLoading, error } = useCatalogStatus();
+  const { lowCount, soldOutCount } = useLowStockCounts(useProductSearch(''), filteredStores);
+
+  return (
+    <CountCard
+      icon="alert-circle-outline"
+      tone="amber"
+      title={t('home.lowStock')}
+      count={isLoading || error ? undefined : lowCount}
+      note={soldOutCount > 0 && t('home.soldOut', { count: soldOutCount })}
+      onPress={() => navigation.navigate('Stock', { filter: 'low' })}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { HomeCard } from './HomeCard';
+import { MiniBarChart } from '../../components/MiniBarChart';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { TrendPill } from '../../components/TrendPill';
+import { useDashboard } from '../../hooks/useDashboard';
+import { useFormat } from '../../hooks/useFormat';
+import { useSelectedStore } from '../../hooks/useSelectedStore';
+import { layout, spacing } from '../../theme';
+
+const CHART_WIDTH_FRACTION = 0.27;
+
+export function TurnoverCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatMoney } = useFormat();
+  const { width } = useWindowDimensions();
+  const { data: dashboard, error } = useDashboard(useSelectedStore().storeFilter);
+
+  function renderNote() {
+    if (error) {
+      return <Pill label={t(error.code === 'offline' ? 'states.offline.title' : 'states.error.title')} />;
+    }
+    if (!dashboard) {
+      return <Pill label={t('states.loading')} />;
+    }
+    if (dashboard.lastWeekTurnover === 0) {
+      return <Pill label={t('home.saleCount', { count: dashboard.saleCount })} tone="violet" />;
+    }
+    const suffix = t('home.versusLastWeek', { weekday: formatDate(dashboard.dailyTurnover.at(-1).date, 'weekday') });
+    return <TrendPill current={dashboard.turnover} previous={dashboard.lastWeekTurnover} suffix={suffix} />;
+  }
+
+  return (
+    <HomeCard onPress={() => navigation.navigate('Analytics', { preset: 'today' })} style={styles.card}>
+      <View style={styles.figures}>
+        <Text variant="label" isSecondary>
+          {t('home.turnoverToday')}
+        </Text>
+        <Text variant="display" fitsOneLine>
+          {dashboard ? formatMoney(dashboard.turnover) : t('common.unknownValue')}
+        </Text>
+        <View style={layout.row}>{renderNote()}</View>
+      </View>
+      {dashboard && (
+        <MiniBarChart
+          values={dashboard.dailyTurnover.map((day) => day.turnover)}
+          width={width * CHART_WIDTH_FRACTION}
+          height={70}
+        />
+      )}
+    </HomeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.inline },
+  figures: { flex: 1, gap: spacing.tight },
+});

@@ -1,0 +1,3 @@
+export const homeRoutes = [
+  { name: 'Home', permissions: ['viewStock'], getComponent: () => require('./HomeScreen').HomeScreen },
+];

@@ -1,0 +1,4 @@
+export const settingsRoutes = [
+  { name: 'More', getComponent: () => require('./MoreScreen').MoreScreen },
+  { name: 'Settings', getComponent: () => require('./SettingsScreen').SettingsScreen },
+];
