@@ -1,0 +1,3 @@
+export const dialer = {
+  call: async (phone) => console.info(`Calling ${phone}`),
+};

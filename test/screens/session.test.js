@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+
+import { refuse } from '../support/fakeServer';
+import { press, renderApp, type } from '../support/renderApp';
+
+async function requestCode(routes) {
+  const app = await renderApp({ me: null, routes: { 'POST /auth/code': () => undefined, ...routes } });
+  await press('Sign up / Sign in with phone');
+  await type('Phone number', '(202) 555-0101');
+  await press('Send code');
+  return app;
+}
+
+test('a national number is sent in international form', async () => {
+  const { server } = await requestCode();
+
+  expect(server.listBodies('POST /auth/code')).toEqual([{ phone: '+12025550101' }]);
+});
+
+test('a new code cannot be requested at once', async () => {
+  await requestCode();
+
+  expect(await screen.findByRole('button', { name: /Send a new code in/ })).toBeDisabled();
+});
+
+test('a wrong code is explained', async () => {
+  await requestCode({ 'POST /auth/verify': () => refuse(401, 'invalid_code') });
+
+  await type('Code', '123456');
+
+  expect(await screen.findByText('Code invalid, request a new one')).toBeOnTheScreen();
+});
+
+test('the session is restored without a connection', async () => {
+  const app = await renderApp();
+  app.server.isReachable = false;
+
+  await app.restart();
+
+  expect(await screen.findByText('Test Market')).toBeOnTheScreen();
+});
+
+test('a revoked session returns to Welcome', async () => {
+  const app = await renderApp();
+  app.server.routes['GET /me'] = () => refuse(401, 'invalid_session');
+
+  await app.sendEvent({ topic: 'account' });
+
+  expect(await screen.findByRole('button', { name: 'Cashier sign-in' })).toBeOnTheScreen();
+});
