@@ -17,6 +17,12 @@ export function useProductSearch(query) {
   return useMemo(() => catalog.search(query), [catalog, query, revision]);
 }
 
+/** Returns the distinct category names of all products, sorted. */
+export function useCategories() {
+  const { catalog } = useWorkspace();
+  return useStore(catalog.store, catalog.listCategories);
+}
+
 /** `isLoading` and `error` concern only the first download; after it the catalog works offline. */
 export function useCatalogStatus() {
   const { catalog } = useWorkspace();

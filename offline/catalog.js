@@ -1,4 +1,5 @@
 import { createSyncedTable } from './syncedTable';
+import { collectCategories } from '../utils/categories';
 import { createProductIndex } from '../utils/productIndex';
 
 // Above this many changes, building the index again is faster than updating it row by row.
@@ -7,6 +8,7 @@ const MAX_INCREMENTAL_CHANGES = 20;
 /** The organization's products, searchable on the phone. */
 export function createCatalog({ api, files, filePrefix, reportError }) {
   let index = null;
+  let categories = null;
 
   function updateIndex(changes) {
     if (!index || !changes || changes.length > MAX_INCREMENTAL_CHANGES) {
@@ -28,7 +30,10 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     files,
     fetchPage: (cursor) => api.listProducts({ cursor }),
     getId: (product) => product.id,
-    onChange: updateIndex,
+    onChange(changes) {
+      categories = null;
+      updateIndex(changes);
+    },
     reportError,
   });
   const listProducts = () => [...table.rowsById.values()];
@@ -39,6 +44,7 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     load: table.load,
     sync: table.sync,
     listProducts,
+    listCategories: () => (categories ??= collectCategories(listProducts())),
     countProducts: () => table.rowsById.size,
     getProduct: (id) => table.rowsById.get(id),
     findByBarcode: (barcode) => getIndex().findByBarcode(barcode),
