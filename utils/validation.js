@@ -2,6 +2,7 @@ import { string } from 'yup';
 
 import { parseAmount } from './money';
 import { parseQuantity } from './quantity';
+import { parseRate } from './rate';
 
 // Each message is a translation key, which FormField resolves. The limits are those of openapi.yaml.
 
@@ -27,4 +28,11 @@ export function createQuantityRule(unit) {
   return string()
     .trim()
     .test('quantity', message, (text) => !text || parseQuantity(text, unit) !== null);
+}
+
+/** Accepts empty text; chain `.required('validation.required')` to refuse it. */
+export function createRateRule() {
+  return string()
+    .trim()
+    .test('rate', 'validation.rate', (text) => !text || parseRate(text) !== null);
 }
