@@ -11,4 +11,16 @@ export const OUTBOX_TYPES = {
       }
     },
   },
+  shiftOpening: {
+    permission: 'sell',
+    send: (api, { shiftId, ...opening }) => api.openShift(shiftId, opening),
+  },
+  cashMovement: {
+    permission: 'sell',
+    send: (api, { shiftId, ...movement }) => api.createCashMovement(shiftId, movement),
+  },
+  shiftClosing: {
+    permission: 'sell',
+    send: (api, { shiftId, ...closing }) => api.closeShift(shiftId, closing),
+  },
 };

@@ -12,6 +12,20 @@ export function getLinesTotal(lines, taxIncluded) {
   return sumBy(lines, (line) => priceLine(line, taxIncluded).total);
 }
 
+/** Returns the parts of a sale's total that were paid in cash and by card. */
+export function splitPayment({ method, total, cardAmount }) {
+  const cardPart = { cash: 0, card: total, split: cardAmount }[method];
+  return { cashAmount: total - cardPart, cardAmount: cardPart };
+}
+
+/** Returns `{ taxRate, tax }` for each rate above 0 among priced lines, lowest rate first. */
+export function listTaxesByRate(lines) {
+  const taxRates = [...new Set(lines.map((line) => line.taxRate))].filter((taxRate) => taxRate > 0);
+  return taxRates
+    .sort((first, second) => first - second)
+    .map((taxRate) => ({ taxRate, tax: sumBy(lines, (line) => (line.taxRate === taxRate ? line.tax : 0)) }));
+}
+
 /**
  * Returns the request that stores a paid sale.
  * @returns {Schemas['SaleInput']}
@@ -39,6 +53,6 @@ export function buildSaleSummary(sale, lines) {
     ...sale,
     number: formatSaleNumber(sale.id),
     lines: lines.map((line, index) => ({ ...line, ...priceLine(line, sale.taxIncluded), lineNumber: index + 1 })),
-    change: sale.tendered === undefined ? undefined : sale.tendered - sale.total,
+    change: sale.tendered === undefined ? undefined : sale.tendered - splitPayment(sale).cashAmount,
   };
 }
