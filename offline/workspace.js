@@ -1,7 +1,9 @@
 import { createCart } from './cart';
 import { createCatalog } from './catalog';
 import { createOutbox } from './outbox';
+import { createPopularProducts } from './popularProducts';
 import { createQueryClient } from './queryClient';
+import { createShifts } from './shifts';
 import { createStockLevels } from './stockLevels';
 import { createStoreSelection } from './storeSelection';
 
@@ -42,13 +44,17 @@ export async function openWorkspace({ services, source }) {
   const stockLevels = createStockLevels({ api, files, filePrefix, reportError });
   const storeSelection = createStoreSelection({ isPersistent: !source.isSample, reportError });
   const outbox = createOutbox({ api, organizationId, getAccount, reportError });
-  const cart = createCart({ organizationId, outbox, reportError });
+  const shifts = createShifts({ organizationId, outbox, reportError });
+  const cart = createCart({ organizationId, outbox, shifts, getAccount, reportError });
+  const popularProducts = createPopularProducts({ api, files, filePrefix, reportError });
 
   await Promise.all([
     catalog.load(),
     ...listStockStoreIds().map(stockLevels.load),
     storeSelection.load(),
     outbox.load().then(cart.load),
+    shifts.load(),
+    popularProducts.load(),
   ]);
 
   return {
@@ -60,7 +66,9 @@ export async function openWorkspace({ services, source }) {
     stockLevels,
     storeSelection,
     outbox,
+    shifts,
     cart,
+    popularProducts,
     listStockStoreIds,
 
     /** Sends the work that is queued on this phone. It never rejects. */
