@@ -18,16 +18,25 @@ export function createFormatter({ locale, currency, currencyExponent, timeZone, 
 
   const formatMoney = (amount) => currencyFormat.format(toMajorUnits(amount, currencyExponent));
   const formatNumber = (value) => numberFormat.format(value);
+  /** Formats a YYYY-MM-DD date with one of the patterns under `format.date`. */
+  const formatDate = (date, pattern = 'medium') => moment.utc(date).format(t(`format.date.${pattern}`));
+
+  /** Leaves out the year when both dates are in the current one. */
+  function formatDateRange({ from, to }) {
+    const currentYear = moment.tz(timeZone).format('YYYY');
+    const pattern = from.startsWith(currentYear) && to.startsWith(currentYear) ? 'short' : 'medium';
+    return from === to ? formatDate(to, pattern) : `${formatDate(from, pattern)} – ${formatDate(to, pattern)}`;
+  }
 
   return {
+    formatDate,
+    formatDateRange,
     formatMoney,
     formatNumber,
     formatWholeMoney: (amount) => wholeCurrencyFormat.format(toMajorUnits(amount, currencyExponent)),
     formatPercent: (percentage) => t('format.percent', { value: formatNumber(percentage) }),
     formatQuantity: (quantity, unit) => t(`format.quantity.${unit}`, { value: formatNumber(quantity) }),
     formatUnitPrice: (price, unit) => t(`format.unitPrice.${unit}`, { price: formatMoney(price) }),
-    /** Formats a YYYY-MM-DD date with one of the patterns under `format.date`. */
-    formatDate: (date, pattern = 'medium') => moment.utc(date).format(t(`format.date.${pattern}`)),
     formatTime: (instant, zone = timeZone) => moment.tz(instant, zone).format('LT'),
     formatDateTime: (instant, zone = timeZone) => moment.tz(instant, zone).format(t('format.dateTime')),
     formatTimeAgo: (instant) => moment.min(moment(instant), moment()).fromNow(),

@@ -1,0 +1,4 @@
+/** A download was refused, interrupted or incomplete. */
+export class DownloadError extends Error {
+  name = 'DownloadError';
+}
