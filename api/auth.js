@@ -8,8 +8,8 @@ export function createAuthApi(http) {
     /** @type {(body: Schemas['CodeVerification']) => Promise<Schemas['SessionToken']>} */
     verifyCode: (body) => http.post('/auth/verify', body),
 
-    /** @type {(body: Schemas['CashierCredentials']) => Promise<Schemas['CashierSessionToken']>} */
-    signInCashier: (body) => http.post('/auth/cashier', body),
+    /** @type {(body: Schemas['CashierCredentials'], options?: { timeout: number }) => Promise<Schemas['CashierSessionToken']>} */
+    signInCashier: (body, options) => http.post('/auth/cashier', body, options),
 
     /** @type {(token: string) => Promise<void>} */
     signOut: (token) => http.delete('/auth/session', { token }),

@@ -1,4 +1,7 @@
+import { cashierSignInRoute } from '../auth/routes';
+
 export const settingsRoutes = [
+  { ...cashierSignInRoute, permissions: ['sell'] },
   { name: 'More', getComponent: () => require('./MoreScreen').MoreScreen },
   { name: 'Settings', getComponent: () => require('./SettingsScreen').SettingsScreen },
 ];

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { object, string } from 'yup';
+
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useForm } from '../../hooks/useForm';
+import { typography } from '../../theme';
+
+const normalizeCode = (text) => text.replace(/\s/g, '').toUpperCase();
+
+const validationSchema = object({
+  storeCode: string()
+    .transform(normalizeCode)
+    .required('auth.cashier.codeIncomplete')
+    .matches(/^[A-Z0-9]{6}$/, 'auth.cashier.codeIncomplete'),
+});
+
+export function StoreCodeForm({ initialCode, onSubmit }) {
+  const { t } = useTranslation();
+  const form = useForm({
+    initialValues: { storeCode: initialCode },
+    validationSchema,
+    onSubmit: ({ storeCode }) => onSubmit(normalizeCode(storeCode)),
+  });
+
+  return (
+    <Screen
+      title={t('auth.cashier.title')}
+      footer={<Button label={t('auth.cashier.continue')} onPress={form.submit} />}
+    >
+      <Notice icon="storefront-outline" title={t('auth.cashier.codeHeading')} message={t('auth.cashier.codeMessage')} />
+      <FormField
+        form={form}
+        name="storeCode"
+        label={t('auth.cashier.storeCode')}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onSubmitEditing={form.submit}
+        inputStyle={styles.code}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: typography.key.fontFamily, fontSize: 24, letterSpacing: 10, textAlign: 'center' },
+});
