@@ -1,5 +1,6 @@
 import { createCart } from './cart';
 import { createCatalog } from './catalog';
+import { createDrafts } from './drafts';
 import { createOutbox } from './outbox';
 import { createPopularProducts } from './popularProducts';
 import { createQueryClient } from './queryClient';
@@ -47,9 +48,12 @@ export async function openWorkspace({ services, source }) {
   const shifts = createShifts({ organizationId, outbox, reportError });
   const cart = createCart({ organizationId, outbox, shifts, getAccount, reportError });
   const popularProducts = createPopularProducts({ api, files, filePrefix, reportError });
+  const { getProduct } = catalog;
+  const drafts = createDrafts({ api, organizationId, getAccount, getProduct, queryClient, reportError });
 
   await Promise.all([
-    catalog.load(),
+    // Queued operations name their products by id.
+    catalog.load().then(drafts.load),
     ...listStockStoreIds().map(stockLevels.load),
     storeSelection.load(),
     outbox.load().then(cart.load),
@@ -68,14 +72,16 @@ export async function openWorkspace({ services, source }) {
     outbox,
     shifts,
     cart,
+    drafts,
     popularProducts,
     listStockStoreIds,
 
     /** Sends the work that is queued on this phone. It never rejects. */
-    flush: () => outbox.flush(),
+    flush: () => Promise.all([outbox.flush(), drafts.flush()]),
 
     close() {
       outbox.stop();
+      drafts.stop();
       queryClient.clear();
     },
   };
