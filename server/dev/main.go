@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -75,7 +76,11 @@ func run() (err error) {
 		return err
 	}
 	// The browser preview has another origin. Phones send no cross-origin requests.
-	server.Router = cors.AllowAll().Handler(server.Router)
+	server.Router = cors.New(cors.Options{
+		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
+		AllowedHeaders: []string{"*"},
+		ExposedHeaders: []string{"X-Request-Id"},
+	}).Handler(server.Router)
 	if config.ShouldSeed {
 		if err := seed.Run(ctx, server); err != nil {
 			return err

@@ -32,7 +32,7 @@ export function installFakeServer(routes) {
       const data = pattern
         ? await server.routes[pattern]({ ...request, id: matchRoute(pattern, route)[1] })
         : refuse(404, 'not_found');
-      return { config, status: data === undefined ? 204 : 200, data };
+      return { config, status: data === undefined ? 204 : 200, headers: { 'x-request-id': 'request-1' }, data };
     } catch (error) {
       if (!error.response) {
         throw error;
