@@ -38,5 +38,23 @@ export function createStockLevels({ api, files, filePrefix, reportError }) {
 
     /** Returns when the store's levels were last complete, or null before their first download. */
     getSyncedAt: (storeId) => tablesByStoreId.get(storeId)?.store.getState().syncedAt ?? null,
+
+    /** Returns the error of the store's last sync, or null when it succeeded. */
+    getSyncError: (storeId) => tablesByStoreId.get(storeId)?.store.getState().syncError ?? null,
+
+    /**
+     * Returns a selector of `store` for a compute function that scans the catalog. It runs compute once
+     * for each revision, and keeps returning the previous result while isEqual(previous, next) holds.
+     */
+    createSelector(compute, isEqual = Object.is) {
+      let cache = null;
+      return function selectResult({ revision }) {
+        if (cache?.revision !== revision) {
+          const result = compute();
+          cache = { revision, result: cache && isEqual(cache.result, result) ? cache.result : result };
+        }
+        return cache.result;
+      };
+    },
   };
 }

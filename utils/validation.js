@@ -36,3 +36,7 @@ export function createRateRule() {
     .trim()
     .test('rate', 'validation.rate', (text) => !text || parseRate(text) !== null);
 }
+
+export function createNoteRule() {
+  return createTextRule(500);
+}
