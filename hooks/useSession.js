@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useServices } from './useServices';
 
 const RESEND_SECONDS = 60;
@@ -5,6 +7,7 @@ const RESEND_SECONDS = 60;
 /** Returns the operations on the signed-in person's own account. */
 export function useSession() {
   const { api, session } = useServices();
+  const queryClient = useQueryClient();
 
   /** Resolves to the number of seconds until another code may be requested. */
   async function sendCode(phone) {
@@ -20,11 +23,16 @@ export function useSession() {
     }
   }
 
+  async function renameUser(displayName) {
+    await session.setAccount(await api.updateUser({ displayName }));
+    queryClient.invalidateQueries({ queryKey: ['account'] });
+  }
+
   return {
     sendCode,
     signInWithCode: async (phone, code) => session.signIn((await api.verifyCode({ phone, code })).token),
     signOut: session.signOut,
     refreshAccount: session.refresh,
-    renameUser: async (displayName) => session.setAccount(await api.updateUser({ displayName })),
+    renameUser,
   };
 }

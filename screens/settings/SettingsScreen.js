@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MembershipRows } from './MembershipRows';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 import { InputSheet } from '../../components/InputSheet';
@@ -13,9 +14,9 @@ import { useToast } from '../../hooks/useToast';
 import { formatPhone } from '../../utils/phone';
 import { createNameRule } from '../../utils/validation';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { user } = useAccount();
+  const { can, user } = useAccount();
   const { renameUser } = useSession();
   const { showSuccess } = useToast();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -39,8 +40,25 @@ export function SettingsScreen() {
           <Row icon="call-outline" tone="blue" title={t('common.phone')} subtitle={formatPhone(user.phone)} />
         </RowGroup>
       )}
+      {user && <MembershipRows />}
       <RowGroup title={t('settings.account')}>
+        {can('sell') && (
+          <Row
+            icon="keypad-outline"
+            title={t('auth.cashier.title')}
+            subtitle={t('settings.handOver')}
+            onPress={() => navigation.navigate('CashierSignIn')}
+          />
+        )}
         <SignOutRow />
+        {user && (
+          <Row
+            icon="trash-outline"
+            tone="red"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </RowGroup>
       {isRenaming && (
         <InputSheet
