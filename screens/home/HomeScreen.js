@@ -17,6 +17,7 @@ import { useRefreshCatalog } from '../../hooks/useCatalog';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSession } from '../../hooks/useSession';
 import { colors, spacing } from '../../theme';
+import { InvitationCards } from '../team/InvitationCards';
 
 export function HomeScreen() {
   const { can, membership } = useAccount();
@@ -41,6 +42,7 @@ export function HomeScreen() {
             <LowStockCard />
           </View>
           <SyncBanner />
+          <InvitationCards />
           {!membership && <ConnectionBanner />}
           {can('manageOrganization') && <FirstSteps />}
           <QuickActions />
