@@ -16,13 +16,15 @@ function isApiResponse(response) {
  * Returns an axios instance whose requests resolve to the response body and reject with
  * ApiError or ConnectionError. A request's `token` option overrides the current session's.
  */
-export function createHttpClient({ apiUrl, getToken, onReachabilityChange, onTokenRejected }) {
+export function createHttpClient({ apiUrl, getToken, getOrganizationId, onReachabilityChange, onTokenRejected }) {
   const http = createAxios({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
   http.interceptors.request.use((config) => {
     config.token ??= getToken();
     if (config.token) {
       config.headers.Authorization = `Bearer ${config.token}`;
+      // The server refuses the request if the session has meanwhile switched to another organization.
+      config.headers['X-Organization-Id'] = getOrganizationId?.();
     }
     return config;
   });

@@ -21,6 +21,7 @@ export function createServices({ apiUrl, device }) {
   const http = createHttpClient({
     apiUrl,
     getToken: () => session.store.getState().token,
+    getOrganizationId: () => session.store.getState().me?.organization?.id,
     onReachabilityChange: (isOnline) => connection.setState({ isOnline }),
     onTokenRejected(token) {
       if (token === session.store.getState().token) {

@@ -2,7 +2,9 @@ openapi: 3.0.3
 info:
   title: Tillory API
   version: 1.0.0
-  description: 'Each operation declares x-permission: public, signedIn or a Permission.'
+  description: >-
+    Each operation declares x-permission: public, signedIn or a Permission. An operation with a Permission
+    answers 403 when the optional header X-Organization-Id names another organization than the session's.
 security:
   - sessionToken: []
 paths:

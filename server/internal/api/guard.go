@@ -9,6 +9,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"tillory/server/internal/access"
+	"tillory/server/internal/apperror"
 	"tillory/server/internal/auth"
 	"tillory/server/internal/schema"
 )
@@ -20,6 +21,8 @@ const (
 )
 
 const principalKey = "principal"
+
+const organizationHeader = "X-Organization-Id"
 
 // newGuard returns the middleware that enforces each operation's x-permission.
 func newGuard(spec *openapi3.T, sessions *auth.Service) (gin.HandlerFunc, error) {
@@ -35,7 +38,7 @@ func newGuard(spec *openapi3.T, sessions *auth.Service) (gin.HandlerFunc, error)
 		token := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 		principal, err := sessions.Authenticate(c.Request.Context(), token)
 		if err == nil && requirement != accessSignedIn {
-			err = principal.RequirePermission(schema.Permission(requirement))
+			err = authorize(principal, schema.Permission(requirement), c.GetHeader(organizationHeader))
 		}
 		if err != nil {
 			renderError(c, err)
@@ -43,6 +46,15 @@ func newGuard(spec *openapi3.T, sessions *auth.Service) (gin.HandlerFunc, error)
 		}
 		c.Set(principalKey, principal)
 	}, nil
+}
+
+// A membership switch keeps the token, so a phone that missed the response still works for the previous
+// organization. The 403 keeps its queued writes pending, and out of the organization that it switched to.
+func authorize(principal access.Principal, permission schema.Permission, expectedOrganizationID string) error {
+	if expectedOrganizationID != "" && expectedOrganizationID != principal.OrganizationID.String() {
+		return apperror.Forbidden("the session does not act in the organization that %s names", organizationHeader)
+	}
+	return principal.RequirePermission(permission)
 }
 
 func readRequirements(spec *openapi3.T) (map[string]string, error) {
