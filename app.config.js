@@ -6,6 +6,7 @@ const resolveAsset = (name) => path.join(__dirname, 'assets', name);
 const BRAND_COLOR = '#9D00FF';
 const APP_ID = 'app.tillory';
 const CAMERA_PERMISSION = 'Tillory uses the camera to scan barcodes and to take product photos.';
+const PHOTOS_PERMISSION = 'Tillory uses the photo that you choose as the picture of a product.';
 
 // Firebase's plugins fail without its files, so they join only a build that has them.
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
@@ -32,6 +33,10 @@ module.exports = {
   plugins: [
     ['expo-splash-screen', { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR }],
     ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      { cameraPermission: CAMERA_PERMISSION, photosPermission: PHOTOS_PERMISSION, microphonePermission: false },
+    ],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',

@@ -9,15 +9,15 @@ function openDirectory() {
 
 const getFile = (name) => new File(openDirectory(), name);
 
-function write(name, text, options) {
+function write(name, content, options) {
   const file = getFile(name);
   if (!file.exists) {
     file.create();
   }
-  file.write(text, options);
+  file.write(content, options);
 }
 
-/** The text files that hold the catalog and stock caches. */
+/** The files that hold the catalog, stock and photo caches. */
 export const files = {
   listNames: async () =>
     openDirectory()
@@ -29,6 +29,13 @@ export const files = {
     return file.exists ? file.text() : null;
   },
 
+  /** Resolves to a URI that an Image can load, or to null when the file does not exist. */
+  async getUri(name) {
+    const file = getFile(name);
+    return file.exists ? file.uri : null;
+  },
+
+  writeBytes: async (name, bytes) => write(name, bytes),
   writeText: async (name, text) => write(name, text),
   appendText: async (name, text) => write(name, text, { append: true }),
   remove: async (name) => getFile(name).delete(),

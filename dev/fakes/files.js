@@ -3,25 +3,31 @@ const openDirectory = () => navigator.storage.getDirectory();
 
 const listNames = async () => Array.fromAsync((await openDirectory()).keys());
 
-async function write(name, text, isAppend) {
+async function write(name, data, isAppend) {
   const handle = await (await openDirectory()).getFileHandle(name, { create: true });
   const position = isAppend ? (await handle.getFile()).size : 0;
   const stream = await handle.createWritable({ keepExistingData: isAppend });
-  await stream.write({ type: 'write', position, data: text });
+  await stream.write({ type: 'write', position, data });
   await stream.close();
+}
+
+async function findFile(name) {
+  if (!(await listNames()).includes(name)) {
+    return null;
+  }
+  return (await (await openDirectory()).getFileHandle(name)).getFile();
 }
 
 export const files = {
   listNames,
+  readText: async (name) => (await findFile(name))?.text() ?? null,
 
-  async readText(name) {
-    if (!(await listNames()).includes(name)) {
-      return null;
-    }
-    const handle = await (await openDirectory()).getFileHandle(name);
-    return (await handle.getFile()).text();
+  async getUri(name) {
+    const file = await findFile(name);
+    return file && URL.createObjectURL(file);
   },
 
+  writeBytes: (name, bytes) => write(name, bytes, false),
   writeText: (name, text) => write(name, text, false),
   appendText: (name, text) => write(name, text, true),
   remove: async (name) => (await openDirectory()).removeEntry(name),
