@@ -114,6 +114,11 @@ export function createDraftRecords({ organizationId, getProduct, reportError }) 
       return save(id);
     },
 
+    async remove(id) {
+      await removeRecord(getDraft(id).key);
+      store.setState(({ draftsById: { [id]: removed, ...draftsById } }) => ({ draftsById }));
+    },
+
     async removeDamagedRecord(key) {
       await removeRecord(key);
       store.setState(({ damagedRecords }) => ({ damagedRecords: damagedRecords.filter((other) => other.key !== key) }));

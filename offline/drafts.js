@@ -13,6 +13,11 @@ const MAX_BATCH_SIZE = 5000;
 
 const toOperation = (edit) => ({ ...edit, id: randomUUID(), occurredAt: new Date().toISOString() });
 
+function omitOperations(operations, omitted) {
+  const omittedIds = new Set(omitted.map(({ id }) => id));
+  return operations.filter(({ id }) => !omittedIds.has(id));
+}
+
 // Closing a draft does not raise its version.
 function isOlder(document, known) {
   return (
@@ -30,6 +35,7 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
   const { getDraft } = records;
   const followUpListeners = new Set();
   let sendTimer = null;
+  let lastSendError;
   let isStopped = false;
 
   /** Reports whether the current session may see and send draft. Other drafts wait for a colleague. */
@@ -42,7 +48,7 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
     );
   }
 
-  const isSendable = (draft) => !isStopped && draft.operations.length > 0 && !draft.refusal && isPermitted(draft);
+  const isSendable = (draft) => !isStopped && draft?.operations.length > 0 && !draft.refusal && isPermitted(draft);
   const invalidateLists = (kind) => queryClient.invalidateQueries({ queryKey: ['drafts', kind, 'list'] });
 
   function setServerDocument(kind, document, operations) {
@@ -67,7 +73,11 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
     followUpListeners.forEach((listener) => listener(id, followUp.id));
     // A crash before the next write leaves an operation in both records, and the server applies it once.
     await saving;
-    await records.update(id, { operations: getDraft(id).operations.filter((one) => !movedOperations.includes(one)) });
+    await records.update(id, { operations: omitOperations(getDraft(id).operations, movedOperations) });
+    if (getDraft(id).operations.length === 0) {
+      queryClient.removeQueries({ queryKey: ['drafts', kind, id] });
+      await records.remove(id);
+    }
     scheduleSend();
   }
 
@@ -95,15 +105,12 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
     if (isStopped) {
       return;
     }
-    const sentOperations = new Set(operations);
-    const unsentOperations = getDraft(id).operations.filter((operation) => !sentOperations.has(operation));
+    const unsentOperations = omitOperations(getDraft(id).operations, operations);
     await (document.id === id
       ? setServerDocument(kind, document, unsentOperations)
       : continueInFollowUp(draft, document, unsentOperations));
     invalidateLists(kind);
   }
-
-  let lastSendError = null;
 
   // A draft on which the server fails does not hold up the others.
   async function sendQueuedOperations() {
