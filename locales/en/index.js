@@ -3,6 +3,7 @@ import auth from './auth.json';
 import checkout from './checkout.json';
 import connection from './connection.json';
 import counts from './counts.json';
+import drafts from './drafts.json';
 import exportTexts from './export.json';
 import home from './home.json';
 import importTexts from './import.json';
@@ -25,6 +26,7 @@ export const en = {
   checkout,
   connection,
   counts,
+  drafts,
   export: exportTexts,
   home,
   import: importTexts,
