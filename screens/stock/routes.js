@@ -11,4 +11,5 @@ export const stockRoutes = [
     getComponent: () => require('./StockAdjustmentScreen').StockAdjustmentScreen,
   },
   { name: 'Transfer', permissions: ['manageStock'], getComponent: () => require('./TransferScreen').TransferScreen },
+  { name: 'Reorder', permissions: ['receive'], getComponent: () => require('./ReorderScreen').ReorderScreen },
 ];
