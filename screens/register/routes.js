@@ -1,0 +1,7 @@
+export const registerRoutes = [
+  {
+    name: 'RegisterSettings',
+    permissions: ['manageOrganization'],
+    getComponent: () => require('./RegisterSettingsScreen').RegisterSettingsScreen,
+  },
+];
