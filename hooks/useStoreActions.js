@@ -22,6 +22,7 @@ export function useStoreActions() {
   return {
     saveStore: async (id, input) => showStore(await api.saveStore(id, input)),
     replaceStoreCode: async (id) => showStore(await api.replaceStoreCode(id)),
+    updateOrganization,
     renameBusiness: (name) => updateOrganization({ name }),
 
     async changeCurrency(currency) {

@@ -8,6 +8,7 @@ import { importRoutes } from '../screens/import/routes';
 import { ordersRoutes } from '../screens/orders/routes';
 import { productsRoutes } from '../screens/products/routes';
 import { receivingRoutes } from '../screens/receiving/routes';
+import { registerRoutes } from '../screens/register/routes';
 import { salesRoutes } from '../screens/sales/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { shiftsRoutes } from '../screens/shifts/routes';
@@ -30,6 +31,7 @@ const ROUTES = [
   ...ordersRoutes,
   ...productsRoutes,
   ...receivingRoutes,
+  ...registerRoutes,
   ...salesRoutes,
   ...settingsRoutes,
   ...shiftsRoutes,

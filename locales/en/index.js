@@ -10,6 +10,7 @@ import importTexts from './import.json';
 import orders from './orders.json';
 import products from './products.json';
 import receiving from './receiving.json';
+import register from './register.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
@@ -33,6 +34,7 @@ export const en = {
   orders,
   products,
   receiving,
+  register,
   sales,
   scanner,
   settings,
