@@ -61,7 +61,8 @@ export async function renderApp({
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited, because it may be waiting for a confirmation.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function type(label, text) {
