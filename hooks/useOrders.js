@@ -1,9 +1,109 @@
 import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useAccount } from './useAccount';
+import { usePagedQuery } from './usePagedQuery';
+import { useShiftPayments } from './useShiftPayments';
 import { useWorkspace } from './useWorkspace';
+import { buildSale } from '../utils/sale';
 
-/** Returns the order counts of each store. */
+const getOrderKey = (orderId) => ['orders', 'detail', orderId];
+
+/** Returns the order counts of each store. The query stays idle for a cashier, who may not read them. */
 export function useOrderSummary() {
   const { api } = useWorkspace();
-  return useQuery({ queryKey: ['orders', 'summary'], queryFn: api.getOrderSummary });
+  const { can } = useAccount();
+  return useQuery({ queryKey: ['orders', 'summary'], queryFn: api.getOrderSummary, enabled: can('viewOrders') });
+}
+
+/** Lists the orders that match `{ storeId?, status?, search? }`, newest first. */
+export function useOrderList(filters) {
+  const { api } = useWorkspace();
+  return usePagedQuery({
+    queryKey: ['orders', 'list', filters],
+    fetchPage: (cursor) => api.listOrders({ ...filters, cursor }),
+  });
+}
+
+export function useOrder(orderId) {
+  const { api } = useWorkspace();
+  return useQuery({
+    queryKey: getOrderKey(orderId),
+    queryFn: () => api.getOrder(orderId),
+    // A handed-over order is final, and a cashier may no longer read it.
+    enabled: (query) => query.state.data?.status !== 'handed_over',
+  });
+}
+
+/** Returns the order writes. Each resolves to the stored order. */
+export function useOrderActions() {
+  const { api, queryClient } = useWorkspace();
+
+  async function cacheOrder(request) {
+    try {
+      const order = await request;
+      queryClient.setQueryData(getOrderKey(order.id), order);
+      return order;
+    } finally {
+      // Also after a refusal, which usually means that a colleague has changed the order.
+      queryClient.invalidateQueries({ queryKey: ['orders'] });
+    }
+  }
+
+  async function createOrUpdateOrder({ id, storeId, ...content }) {
+    try {
+      return await api.createOrder({ id, storeId, ...content });
+    } catch (error) {
+      // An earlier attempt was stored but its response was lost, and the form has changed since.
+      if (error.code === 'id_conflict') {
+        return api.updateOrder(id, content);
+      }
+      throw error;
+    }
+  }
+
+  return {
+    createOrder: (input) => cacheOrder(createOrUpdateOrder(input)),
+    updateOrder: (orderId, content) => cacheOrder(api.updateOrder(orderId, content)),
+    changeStatus: (orderId, status, sale) => cacheOrder(api.changeOrderStatus(orderId, { status, sale })),
+  };
+}
+
+/** Returns the function that hands order over, with the payment fields of a sale, or without when paid elsewhere. */
+export function useHandOver(order) {
+  const { api, queryClient } = useWorkspace();
+  const { membership } = useAccount();
+  const { changeStatus } = useOrderActions();
+  const { shiftId, recordSale } = useShiftPayments(order?.storeId);
+  // Made once, so that the server recognizes a retry after a lost response.
+  const [saleId] = useState(randomUUID);
+  const submittedSale = useRef(null);
+
+  // The stored sale is preferred: the server keeps the first payment when a retry names another method.
+  const addSaleToShift = useEffectEvent(async () => {
+    const { sale } = await api.getSale(saleId).catch(() => ({ sale: submittedSale.current }));
+    await recordSale(sale);
+  });
+
+  // When the response is lost, only the refetched order shows that the payment was stored.
+  const isPaidInShift = Boolean(shiftId) && order.saleId === saleId;
+  useEffect(() => {
+    if (isPaidInShift) {
+      addSaleToShift();
+    }
+  }, [isPaidInShift]);
+
+  function buildOrderSale(payment) {
+    const { storeId, lines, taxIncluded } = order;
+    const sale = buildSale({ id: saleId, storeId, lines, taxIncluded, payment, cashierMembershipId: membership.id });
+    return { ...sale, shiftId };
+  }
+
+  return async function handOver(payment) {
+    const sale = payment && buildOrderSale(payment);
+    submittedSale.current = sale ?? submittedSale.current;
+    await changeStatus(order.id, 'handed_over', sale);
+    queryClient.invalidateQueries({ queryKey: ['sales'] });
+  };
 }

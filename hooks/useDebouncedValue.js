@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const DELAY_MS = 250;
+
+/** Returns value once it has stopped changing, so that a search sends no request for each keystroke. */
+export function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}

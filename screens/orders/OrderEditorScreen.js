@@ -1,0 +1,108 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { orderSchema, toFormValues, toOrderContent } from './orderForm';
+import { OrderLinesField } from './OrderLinesField';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FigureRow } from '../../components/FigureRow';
+import { FormField } from '../../components/FormField';
+import { PhoneField } from '../../components/PhoneField';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/SelectField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAccount } from '../../hooks/useAccount';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useForm } from '../../hooks/useForm';
+import { useFormat } from '../../hooks/useFormat';
+import { useOrderActions } from '../../hooks/useOrders';
+import { useSelectedStore } from '../../hooks/useSelectedStore';
+import { useIsOnline } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { getLinesTotal } from '../../utils/sale';
+
+/** Edits the `order` param, or places a new order. */
+export function OrderEditorScreen({ navigation, route }) {
+  const { order } = route.params ?? {};
+  const { t } = useTranslation();
+  const { organization, stores } = useAccount();
+  const { store } = useSelectedStore();
+  const { formatMoney } = useFormat();
+  const { createOrder, updateOrder } = useOrderActions();
+  const { showSuccess } = useToast();
+  const isOnline = useIsOnline();
+  // Made once, so that saving again after a lost response does not place a second order.
+  const [newOrderId] = useState(randomUUID);
+
+  async function placeOrder(values) {
+    const { id, number } = await createOrder({ id: newOrderId, storeId: values.storeId, ...toOrderContent(values) });
+    showSuccess(t('orders.editor.placed', { number }));
+    allowExit();
+    navigation.replace('Order', { orderId: id });
+  }
+
+  async function saveOrder(values) {
+    await updateOrder(order.id, toOrderContent(values));
+    showSuccess(t('orders.editor.saved'));
+    allowExit();
+    navigation.goBack();
+  }
+
+  const form = useForm({
+    initialValues: toFormValues(order, store.id),
+    validationSchema: orderSchema,
+    onSubmit: order ? saveOrder : placeOrder,
+  });
+  const allowExit = useDiscardGuard(form.dirty);
+  const { isPickup, lines, storeId } = form.values;
+
+  const footer = (
+    <>
+      <FigureRow
+        label={t('common.total')}
+        value={formatMoney(getLinesTotal(lines, organization.taxIncluded))}
+        isTotal
+      />
+      <Button
+        label={t(order ? 'common.save' : 'orders.editor.place')}
+        isBusy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(order ? 'orders.edit' : 'orders.new')}
+      subtitle={order && t('orders.number', { number: order.number })}
+      footer={footer}
+    >
+      {!isOnline && <Banner icon="cloud-offline-outline" message={t('orders.offline')} />}
+      <FormField
+        form={form}
+        name="customerName"
+        label={t('orders.editor.customerName')}
+        autoCapitalize="words"
+        autoFocus={!order}
+      />
+      <PhoneField form={form} label={t('orders.editor.phone')} />
+      {!order && stores.length > 1 && (
+        <SelectField
+          label={t('common.store')}
+          options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+          {...form.bindChoice('storeId')}
+        />
+      )}
+      <RowGroup>
+        <SwitchRow
+          title={t('orders.pickup')}
+          subtitle={t(isPickup ? 'orders.editor.pickupOn' : 'orders.editor.pickupOff')}
+          {...form.bindChoice('isPickup')}
+        />
+      </RowGroup>
+      <OrderLinesField storeId={storeId} error={form.getError('lines')} {...form.bindChoice('lines')} />
+    </Screen>
+  );
+}

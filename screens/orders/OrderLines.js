@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FigureRow } from '../../components/FigureRow';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { sumBy } from '../../utils/decimal';
+import { multiplyPrice } from '../../utils/pricing';
+
+export function OrderLines({ order }) {
+  const { t } = useTranslation();
+  const { formatMoney, formatQuantity } = useFormat();
+  const addedTax = order.total - sumBy(order.lines, ({ qty, price }) => multiplyPrice(qty, price));
+
+  return (
+    <RowGroup>
+      {order.lines.map(({ name, qty, unit, price }, index) => (
+        <Row
+          key={index}
+          title={name}
+          subtitle={t('orders.linePrice', { quantity: formatQuantity(qty, unit), price: formatMoney(price) })}
+          value={formatMoney(multiplyPrice(qty, price))}
+        />
+      ))}
+      <View style={styles.totals}>
+        {addedTax > 0 && <FigureRow label={t('orders.addedTax')} value={formatMoney(addedTax)} />}
+        <FigureRow label={t('common.total')} value={formatMoney(order.total)} isTotal />
+      </View>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: spacing.inline, paddingVertical: spacing.gap },
+});
