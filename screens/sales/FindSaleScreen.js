@@ -10,11 +10,12 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSaleLookup } from '../../hooks/useSales';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 
-export function FindSaleScreen() {
+/** Finds a sale by the number on its receipt, starting with the optional `number` param. */
+export function FindSaleScreen({ route }) {
   const { t } = useTranslation();
   const { stores } = useAccount();
   const { store } = useSelectedStore();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(route.params?.number ?? '');
   const number = useDebouncedValue(searchText.trim());
   const salesQuery = useSaleLookup({ number, storeId: store.id });
   const emptyKey = number ? 'sales.find.noResults' : 'sales.find.empty';

@@ -71,7 +71,7 @@ async function openNewOrder(options) {
 
 async function addProduct(name) {
   await press('Add product');
-  await press(new RegExp(`^\\S+ ?${name}`));
+  await press(new RegExp(name));
 }
 
 const getListParams = (server) => server.requests.findLast(({ route }) => route === 'GET /orders').params;

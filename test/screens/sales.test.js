@@ -119,7 +119,11 @@ describe('a sale', () => {
 
     await press('Print');
 
-    await waitFor(() => expect(device.printing.printHtml).toHaveBeenCalledWith(expect.stringContaining(SALE.number)));
+    await waitFor(() =>
+      expect(device.printing.printHtml).toHaveBeenCalledWith(
+        expect.objectContaining({ html: expect.stringContaining(SALE.number) }),
+      ),
+    );
   });
 
   test('a cashier looks it up by the number on the receipt', async () => {
