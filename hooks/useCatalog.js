@@ -1,12 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useAccount } from './useAccount';
 import { useWorkspace } from './useWorkspace';
 
 /** Returns the product, or undefined. It renders again only when that product changes. */
 export function useProduct(productId) {
   const { catalog } = useWorkspace();
   return useStore(catalog.store, () => catalog.getProduct(productId));
+}
+
+/** Returns the products with productIds, without the deleted ones. Keep productIds stable. */
+export function useProducts(productIds) {
+  const { catalog } = useWorkspace();
+  const revision = useStore(catalog.store, (state) => state.revision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalog changes in place, and revision says when
+  return useMemo(() => productIds.map(catalog.getProduct).filter(Boolean), [catalog, productIds, revision]);
 }
 
 /** Returns the products that match query, by name. An empty query matches all. */
@@ -21,6 +31,21 @@ export function useProductSearch(query) {
 export function useCategories() {
   const { catalog } = useWorkspace();
   return useStore(catalog.store, catalog.listCategories);
+}
+
+/** Reports whether the organization or any product has a tax rate. Until then, tax is invisible. */
+export function useHasTax() {
+  const { catalog } = useWorkspace();
+  const { defaultTaxRate } = useAccount().organization;
+  return useStore(catalog.store, () => defaultTaxRate > 0 || catalog.hasTaxRates());
+}
+
+/** Returns the local URI of a photo, or undefined until it is on the phone. */
+export function usePhotoUri(photoId) {
+  const { catalog } = useWorkspace();
+  // A photoId never changes its content.
+  return useQuery({ queryKey: ['photo', photoId], queryFn: () => catalog.loadPhoto(photoId), staleTime: Infinity })
+    .data;
 }
 
 /** `isLoading` and `error` concern only the first download; after it the catalog works offline. */

@@ -1,3 +1,4 @@
+import { createPhotoCache } from './photoCache';
 import { createSyncedTable } from './syncedTable';
 import { collectCategories } from '../utils/categories';
 import { createProductIndex } from '../utils/productIndex';
@@ -9,6 +10,8 @@ const MAX_INCREMENTAL_CHANGES = 20;
 export function createCatalog({ api, files, filePrefix, reportError }) {
   let index = null;
   let categories = null;
+  let hasTaxRates = null;
+  const photoCache = createPhotoCache({ api, files, filePrefix });
 
   function updateIndex(changes) {
     if (!index || !changes || changes.length > MAX_INCREMENTAL_CHANGES) {
@@ -32,7 +35,9 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     getId: (product) => product.id,
     onChange(changes) {
       categories = null;
+      hasTaxRates = null;
       updateIndex(changes);
+      photoCache.removeReplaced(changes ?? []).catch(reportError);
     },
     reportError,
   });
@@ -45,6 +50,8 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     sync: table.sync,
     listProducts,
     listCategories: () => (categories ??= collectCategories(listProducts())),
+    hasTaxRates: () => (hasTaxRates ??= listProducts().some((product) => product.taxRate > 0)),
+    loadPhoto: photoCache.load,
     countProducts: () => table.rowsById.size,
     getProduct: (id) => table.rowsById.get(id),
     findByBarcode: (barcode) => getIndex().findByBarcode(barcode),

@@ -1,1 +1,3 @@
-export const importRoutes = [];
+export const importRoutes = [
+  { name: 'Import', permissions: ['manageProducts'], getComponent: () => require('./ImportScreen').ImportScreen },
+];

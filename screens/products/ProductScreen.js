@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/Avatar';
+import { ProductCard } from './ProductCard';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { FigureRow } from '../../components/FigureRow';
-import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { StockPill } from '../../components/StockPill';
 import { useAccount } from '../../hooks/useAccount';
+import { useCanOpen } from '../../hooks/useCanOpen';
 import { useProduct } from '../../hooks/useCatalog';
-import { useFormat } from '../../hooks/useFormat';
+import { ProductStock } from '../stock/ProductStock';
 
 export function ProductScreen({ navigation, route }) {
+  const { productId } = route.params;
   const { t } = useTranslation();
-  const { can, stores } = useAccount();
-  const { formatQuantity, formatUnitPrice } = useFormat();
-  const product = useProduct(route.params.productId);
+  const { can } = useAccount();
+  const canOpen = useCanOpen();
+  const product = useProduct(productId);
 
   if (!product) {
     return (
@@ -28,44 +26,35 @@ export function ProductScreen({ navigation, route }) {
     );
   }
 
-  const showsStock = can('viewStock') && product.tracksStock;
-  const edit = () => navigation.navigate('ProductEditor', { productId: product.id });
+  const edit = () => navigation.navigate('ProductEditor', { productId });
   return (
     <Screen
       title={t('products.product')}
       footer={can('manageProducts') && <Button label={t('common.edit')} icon="create-outline" onPress={edit} />}
     >
-      <Card>
-        <Row
-          leading={<Avatar name={product.name} size={56} />}
-          title={product.name}
-          subtitle={product.sku}
-          trailing={!product.active && <Pill label={t('common.inactive')} />}
-        />
-        <FigureRow label={t('products.salePrice')} value={formatUnitPrice(product.salePrice, product.unit)} isTotal />
-        {product.purchasePrice > 0 && (
-          <FigureRow label={t('products.purchasePrice')} value={formatUnitPrice(product.purchasePrice, product.unit)} />
-        )}
-        {showsStock && (
-          <FigureRow label={t('products.minStock')} value={formatQuantity(product.minStock, product.unit)} />
-        )}
-      </Card>
-      {showsStock && (
-        <RowGroup title={t('destinations.Stock')}>
-          {stores.map((store) => (
-            <Row
-              key={store.id}
-              icon="storefront-outline"
-              title={store.name}
-              trailing={<StockPill product={product} storeId={store.id} />}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <ProductCard product={product} />
+      <ProductStock product={product} />
       <RowGroup title={t('products.barcodes')}>
         {product.barcodes.map((barcode) => (
           <Row key={barcode} icon="barcode-outline" tone="grey" title={barcode} />
         ))}
+      </RowGroup>
+      <RowGroup>
+        {canOpen('ProductReport') && (
+          <Row
+            icon="stats-chart-outline"
+            title={t('products.report')}
+            onPress={() => navigation.navigate('ProductReport', { productId })}
+          />
+        )}
+        {canOpen('Labels') && (
+          <Row
+            icon="print-outline"
+            tone="blue"
+            title={t('products.labels.printOne')}
+            onPress={() => navigation.navigate('Labels', { productIds: [productId] })}
+          />
+        )}
       </RowGroup>
     </Screen>
   );

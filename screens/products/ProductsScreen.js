@@ -1,43 +1,35 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProductFilterBar } from './ProductFilterBar';
+import { ProductListToolbar } from './ProductListToolbar';
 import { ProductLookupScanner } from './ProductLookupScanner';
+import { useProductFilter } from './useProductFilter';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { ProductList } from '../../components/ProductList';
 import { Screen } from '../../components/Screen';
-import { SearchBar } from '../../components/SearchBar';
 import { StorePicker } from '../../components/StorePicker';
 import { useAccount } from '../../hooks/useAccount';
-import { useCatalogStatus, useProductSearch } from '../../hooks/useCatalog';
-import { useFormat } from '../../hooks/useFormat';
+import { useCatalogStatus } from '../../hooks/useCatalog';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
-import { useLowStockProducts } from '../../hooks/useStockLevels';
 
 export function ProductsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { can } = useAccount();
-  const { formatNumber } = useFormat();
+  const canManage = useAccount().can('manageProducts');
   const { store } = useSelectedStore();
-  const { productCount } = useCatalogStatus();
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
+  const hasProducts = useCatalogStatus().productCount > 0;
+  const filter = useProductFilter();
   const [isScanning, setIsScanning] = useState(false);
-
-  const matches = useProductSearch(query);
-  const productsByFilter = {
-    all: matches,
-    low: useLowStockProducts(matches, store),
-    inactive: useMemo(() => matches.filter((product) => !product.active), [matches]),
-  };
-  const filters = can('viewStock') ? ['all', 'low', 'inactive'] : ['all', 'inactive'];
 
   const openProduct = useCallback((product) => navigation.navigate('Product', { productId: product.id }), [navigation]);
   const addProduct = () => navigation.navigate('ProductEditor');
-  const canManage = can('manageProducts');
+  const selectAction = {
+    label: t('products.selection.start'),
+    icon: 'checkmark-circle-outline',
+    onPress: () => navigation.navigate('ProductSelection', { criteria: filter.criteria }),
+  };
 
   const emptyCatalog = (
     <EmptyState
@@ -45,7 +37,17 @@ export function ProductsScreen({ navigation }) {
       title={t('products.empty.title')}
       message={t(canManage ? 'products.empty.message' : 'products.empty.staffMessage')}
     >
-      {canManage && <Button label={t('products.add')} isCompact onPress={addProduct} />}
+      {canManage && (
+        <>
+          <Button label={t('products.add')} isCompact onPress={addProduct} />
+          <Button
+            label={t('products.empty.import')}
+            variant="neutral"
+            isCompact
+            onPress={() => navigation.navigate('Import')}
+          />
+        </>
+      )}
     </EmptyState>
   );
 
@@ -54,31 +56,15 @@ export function ProductsScreen({ navigation }) {
       title={t('destinations.Products')}
       actions={<StorePicker />}
       hasList
-      floatingButton={
-        canManage && productCount > 0 && <FloatingButton label={t('products.add')} onPress={addProduct} />
-      }
+      floatingButton={canManage && hasProducts && <FloatingButton label={t('products.add')} onPress={addProduct} />}
     >
-      <SearchBar
-        value={query}
-        onChangeText={setQuery}
-        placeholder={t('common.nameOrBarcode')}
-        onScanPress={() => setIsScanning(true)}
-      />
-      <ChipRow>
-        {filters.map((name) => (
-          <Chip
-            key={name}
-            label={t(`products.filters.${name}`, { total: formatNumber(productsByFilter[name].length) })}
-            isSelected={name === filter}
-            onPress={() => setFilter(name)}
-          />
-        ))}
-      </ChipRow>
+      <ProductFilterBar filter={filter} onScanPress={() => setIsScanning(true)} />
+      <ProductListToolbar filter={filter} action={canManage && hasProducts && selectAction} />
       <ProductList
-        products={productsByFilter[filter]}
+        products={filter.products}
         storeId={store.id}
         onSelect={openProduct}
-        emptyState={productCount === 0 && emptyCatalog}
+        emptyState={!hasProducts && emptyCatalog}
       />
       {isScanning && <ProductLookupScanner onFound={openProduct} onClose={() => setIsScanning(false)} />}
     </Screen>

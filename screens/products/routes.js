@@ -6,4 +6,19 @@ export const productsRoutes = [
     permissions: ['manageProducts'],
     getComponent: () => require('./ProductEditorScreen').ProductEditorScreen,
   },
+  {
+    name: 'ProductSelection',
+    permissions: ['manageProducts'],
+    getComponent: () => require('./selection/ProductSelectionScreen').ProductSelectionScreen,
+  },
+  {
+    name: 'Labels',
+    permissions: ['manageProducts', 'receive'],
+    getComponent: () => require('./labels/LabelsScreen').LabelsScreen,
+  },
+  {
+    name: 'UnknownBarcodes',
+    permissions: ['manageProducts'],
+    getComponent: () => require('./UnknownBarcodesScreen').UnknownBarcodesScreen,
+  },
 ];

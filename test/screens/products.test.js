@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildProduct } from '../support/builders';
+import { buildAccount, buildProduct } from '../support/builders';
 import { refuse } from '../support/fakeServer';
 import { press, renderApp, type } from '../support/renderApp';
 
@@ -79,4 +79,109 @@ test.each([
   await openProducts({ stockLevels: [{ productId: chocolate.id, quantity }] });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a deleted product returns to the list', async () => {
+  await openProducts({ routes: { 'DELETE /products/:id': () => undefined } });
+  await press(/Dark chocolate/);
+  await press('Edit');
+  await press('Delete product');
+
+  await press('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Add product' })).toBeOnTheScreen();
+});
+
+test('the tax rate is hidden while no rate is set', async () => {
+  await openProducts();
+
+  await fillNewProduct('1');
+
+  expect(screen.queryByLabelText('Tax rate in %')).not.toBeOnTheScreen();
+});
+
+test('an emptied tax rate returns the product to the default', async () => {
+  const { server } = await openProducts({ products: [{ ...chocolate, taxRate: 7 }] });
+  await press(/Dark chocolate/);
+  await press('Edit');
+  await type('Tax rate in %', '');
+
+  await press('Save');
+
+  expect(server.listBodies('PUT /products/:id')[0]).not.toHaveProperty('taxRate');
+});
+
+test('a product that asks for its price is saved without one', async () => {
+  const { server } = await openProducts();
+  await fillNewProduct('');
+  await press('Ask for the price', 'switch');
+
+  await press('Save');
+
+  expect(server.listBodies('PUT /products/:id')).toMatchObject([{ asksPrice: true, salePrice: 0 }]);
+});
+
+test('a suggested category fills the field', async () => {
+  await openProducts({ products: [{ ...chocolate, category: 'Café' }] });
+  await fillNewProduct('1');
+  await type('Category', 'cafe');
+
+  await press('Café');
+
+  expect(screen.getByLabelText('Category')).toHaveDisplayValue('Café');
+});
+
+test('a denied camera offers the settings', async () => {
+  const { device } = await openProducts();
+  device.camera.requestPermission.mockResolvedValue(false);
+  await press('Add product');
+  await press('Add photo');
+  await press('Take a photo');
+
+  await press('Open settings');
+
+  expect(device.camera.openSettings).toHaveBeenCalled();
+});
+
+test('a selection is deactivated in one request', async () => {
+  const { server } = await openProducts({ routes: { 'PATCH /products': () => ({ items: [] }) } });
+  await press('Select');
+  await press(/Dark chocolate/, 'checkbox');
+  await press('Edit');
+
+  await press('Deactivate');
+
+  expect(server.listBodies('PATCH /products')).toEqual([{ productIds: [chocolate.id], active: false }]);
+});
+
+test('a stock clerk cannot select products', async () => {
+  await openProducts({ me: buildAccount('stock_clerk') });
+
+  await screen.findByText('Dark chocolate');
+
+  expect(screen.queryByRole('button', { name: 'Select' })).not.toBeOnTheScreen();
+});
+
+test('a label is printed once for each copy', async () => {
+  const { device } = await openProducts();
+  await press(/Dark chocolate/);
+  await press('Print shelf label');
+  await press('One more: Dark chocolate');
+
+  await press('Print');
+
+  expect(device.printing.printHtml.mock.calls[0][0].html.match(/Dark chocolate/g)).toHaveLength(2);
+});
+
+test('an unknown barcode opens the editor with its barcode and last price', async () => {
+  const items = [{ barcode: '4006381333931', saleCount: 2, lastPrice: 349, lastSoldAt: '2026-03-02T10:00:00Z' }];
+  const { server } = await openProducts({ routes: { 'GET /unknown-barcodes': () => ({ items }) } });
+  await press('More', 'tab');
+  await press(/^Unknown barcodes/);
+  await press(/4006381333931/);
+  await type('Name', 'Tea');
+
+  await press('Save');
+
+  expect(server.listBodies('PUT /products/:id')).toMatchObject([{ barcodes: ['4006381333931'], salePrice: 349 }]);
 });
