@@ -1,26 +1,51 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from './useAccount';
 import { useSelectedStore } from './useSelectedStore';
 import { useWorkspace } from './useWorkspace';
-import { getLinesTotal } from '../utils/sale';
+import { getPricingOptions } from '../offline/cart';
+import { convertCart, hasDiscountRules, priceCart } from '../utils/cart';
+import { MAX_AMOUNT } from '../utils/money';
 
-/** Returns the open cart with its total, and the operations on it. */
+/** Returns storedCart with the figures that account would charge for it now. */
+function priceForAccount(storedCart, account) {
+  const cart = convertCart(storedCart, account.organization.currencyExponent);
+  return { ...cart, ...priceCart(cart, getPricingOptions(account)) };
+}
+
+/** Returns the open cart with its figures, and the operations on it. Each caller prices every line, so pass it down. */
 export function useCart() {
   const { cart } = useWorkspace();
-  const { membership, organization } = useAccount();
+  const account = useAccount();
   const { store } = useSelectedStore();
-  const { lines, isSaved } = useStore(cart.store);
-  const { taxIncluded } = organization;
+  const openCart = useStore(cart.store, (state) => state.openCart);
+  const isSaved = useStore(cart.store, (state) => state.isSaved);
+  const pricedCart = useMemo(() => priceForAccount(openCart, account), [account, openCart]);
 
   return {
-    lines,
+    ...pricedCart,
     isSaved,
-    total: getLinesTotal(lines, taxIncluded),
+    isTooLarge: Math.max(pricedCart.subtotal, pricedCart.total) > MAX_AMOUNT,
+    hasIgnoredDiscounts: !account.can('discount') && hasDiscountRules(openCart),
     addLine: cart.addLine,
     setQuantity: cart.setQuantity,
+    setCartDiscount: cart.setCartDiscount,
+    setLineDiscount: cart.setLineDiscount,
     clear: cart.clear,
-    checkOut: (payment) =>
-      cart.checkOut({ storeId: store.id, taxIncluded, payment, cashierMembershipId: membership.id }),
+    park: cart.park,
+    checkOut: (payment) => cart.checkOut({ storeId: store.id, payment }),
   };
+}
+
+/** Returns the parked carts with their figures, oldest first, and the operations on them. */
+export function useParkedCarts() {
+  const { cart } = useWorkspace();
+  const account = useAccount();
+  const storedCarts = useStore(cart.store, (state) => state.parkedCarts);
+  const parkedCarts = useMemo(
+    () => storedCarts.map((storedCart) => priceForAccount(storedCart, account)),
+    [account, storedCarts],
+  );
+  return { parkedCarts, resume: cart.resume, discard: cart.discardParked };
 }

@@ -1,28 +1,51 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-import { readRecord, writeRecord } from './records';
+import { readRecord, readRecords, removeRecord, writeRecord, writeRecords } from './records';
+import { convertCart, MAX_LINE_COUNT, priceCart } from '../utils/cart';
 import { addQuantities, MAX_QUANTITY } from '../utils/quantity';
 import { buildSale, buildSaleSummary } from '../utils/sale';
 
-const isCart = (cart) => typeof cart.saleId === 'string' && Array.isArray(cart.lines);
+const isCart = (cart) =>
+  typeof cart.saleId === 'string' && Array.isArray(cart.lines) && Number.isInteger(cart.currencyExponent);
 
-// The sale's id exists before payment, so however often the cart is submitted, it is one sale.
-const createEmptyCart = () => ({ saleId: randomUUID(), lines: [] });
+// Each weighing keeps its own line, because a sum of weights can round to another amount than the labels show.
+const canMergeLines = (line, newLine) =>
+  newLine.unit === 'pcs' &&
+  line.productId === newLine.productId &&
+  line.barcode === newLine.barcode &&
+  line.price === newLine.price;
 
-/** The open cart, saved after every change. A line is `{ id, productId, name, unit, qty, price, taxRate }`. */
-export function createCart({ organizationId, outbox, reportError }) {
-  const key = `cart/${organizationId}`;
-  const store = createStore(() => ({ ...createEmptyCart(), isSaved: true }));
-  let pendingCheckout = null;
+/** Returns the options of priceCart for the answer of GET /me. */
+export function getPricingOptions({ organization, permissions }) {
+  return { taxIncluded: organization.taxIncluded, canDiscount: permissions.includes('discount') };
+}
 
-  function setLines(lines) {
-    // A change during checkout would save the sold cart again.
-    if (pendingCheckout) {
+/**
+ * The open cart, saved after every change, and the parked carts. A cart is `{ saleId, currencyExponent, lines,
+ * discountRule? }`, and a line `{ id, productId or barcode, name, unit, qty, price, taxRate, discountRule? }`.
+ */
+export function createCart({ organizationId, outbox, shifts, getAccount, reportError }) {
+  const openKey = `cart/${organizationId}`;
+  const parkedKeyPrefix = `parkedCart/${organizationId}/`;
+  const getParkedKey = (saleId) => `${parkedKeyPrefix}${saleId}`;
+  const getExponent = () => getAccount().organization.currencyExponent;
+  // The sale's id exists before payment, so however often the cart is submitted, it is one sale.
+  const createEmptyCart = () => ({ saleId: randomUUID(), currencyExponent: getExponent(), lines: [] });
+
+  const store = createStore(() => ({ openCart: createEmptyCart(), parkedCarts: [], isSaved: true }));
+  const getOpenCart = () => convertCart(store.getState().openCart, getExponent());
+  // The write that moves a cart to the outbox, or between open and parked.
+  let pendingMove = null;
+
+  function updateOpenCart(changes) {
+    // A change during a move would save the moved cart as the open one again.
+    if (pendingMove) {
       return;
     }
-    store.setState({ lines });
-    writeRecord(key, { saleId: store.getState().saleId, lines }).then(
+    const openCart = { ...getOpenCart(), ...changes };
+    store.setState({ openCart });
+    writeRecord(openKey, openCart).then(
       () => store.setState({ isSaved: true }),
       (error) => {
         store.setState({ isSaved: false });
@@ -31,64 +54,134 @@ export function createCart({ organizationId, outbox, reportError }) {
     );
   }
 
+  function updateLine(lineId, changes) {
+    updateOpenCart({ lines: getOpenCart().lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)) });
+  }
+
   /** Sets a line's quantity. At 0 the line is removed. */
   function setQuantity(lineId, qty) {
-    const { lines } = store.getState();
     if (qty <= 0) {
-      setLines(lines.filter((line) => line.id !== lineId));
+      const lines = getOpenCart().lines.filter((line) => line.id !== lineId);
+      // An emptied cart must not pass its discount on to the next customer.
+      updateOpenCart({ lines, ...(lines.length === 0 && { discountRule: undefined }) });
     } else if (qty <= MAX_QUANTITY) {
-      setLines(lines.map((line) => (line.id === lineId ? { ...line, qty } : line)));
+      updateLine(lineId, { qty });
     }
   }
 
-  async function enqueueSale(details) {
-    const { saleId, lines } = store.getState();
-    const sale = buildSale({ ...details, id: saleId, lines });
+  /** Starts move, or joins the one that is writing, so that a double tap moves a cart once. */
+  function runMove(move) {
+    pendingMove ??= move().finally(() => {
+      pendingMove = null;
+    });
+    return pendingMove;
+  }
+
+  async function enqueueSale({ storeId, payment }) {
+    const account = getAccount();
+    const cart = getOpenCart();
+    if (cart.lines.length === 0) {
+      throw new Error('checkOut was called with an empty cart');
+    }
+    const { saleLines } = priceCart(cart, getPricingOptions(account));
+    const sale = buildSale({
+      id: cart.saleId,
+      storeId,
+      lines: saleLines,
+      taxIncluded: account.organization.taxIncluded,
+      payment,
+      cashierMembershipId: account.membership.id,
+    });
     const emptyCart = createEmptyCart();
-    await outbox.enqueue({ id: sale.id, type: 'sale', storeId: sale.storeId, payload: sale }, [[key, emptyCart]]);
-    store.setState({ ...emptyCart, isSaved: true });
-    return buildSaleSummary(sale, lines);
+    await shifts.enqueueSale(sale, [[openKey, emptyCart]]);
+    store.setState({ openCart: emptyCart, isSaved: true });
+    return buildSaleSummary(sale, saleLines);
+  }
+
+  async function parkOpenCart() {
+    const cart = { ...getOpenCart(), parkedAt: new Date().toISOString() };
+    if (cart.lines.length === 0) {
+      return;
+    }
+    const emptyCart = createEmptyCart();
+    await writeRecords([
+      [getParkedKey(cart.saleId), cart],
+      [openKey, emptyCart],
+    ]);
+    store.setState(({ parkedCarts }) => ({ openCart: emptyCart, parkedCarts: [...parkedCarts, cart], isSaved: true }));
+  }
+
+  const listOtherParkedCarts = (saleId) => store.getState().parkedCarts.filter((cart) => cart.saleId !== saleId);
+
+  async function resumeParkedCart(saleId) {
+    const cart = store.getState().parkedCarts.find((parkedCart) => parkedCart.saleId === saleId);
+    if (!cart) {
+      return;
+    }
+    await parkOpenCart();
+    // One write cannot both set and remove keys, so the parked record is emptied here and removed afterwards.
+    await writeRecords([
+      [openKey, cart],
+      [getParkedKey(saleId), null],
+    ]);
+    store.setState({ openCart: cart, parkedCarts: listOtherParkedCarts(saleId), isSaved: true });
+    await removeRecord(getParkedKey(saleId)).catch(reportError);
   }
 
   return {
     store,
     setQuantity,
-    clear: () => setLines([]),
+    clear: () => updateOpenCart({ lines: [], discountRule: undefined }),
+    /** Each takes a rule of utils/discount.js, or undefined to remove the discount. */
+    setCartDiscount: (discountRule) => updateOpenCart({ discountRule }),
+    setLineDiscount: (lineId, discountRule) => updateLine(lineId, { discountRule }),
 
     /** Call after the outbox has loaded. */
     async load() {
-      const saved = await readRecord(key, isCart);
-      // On iOS a multi-key write is not atomic for large values, so a sold cart can survive a crash.
-      if (saved && !outbox.store.getState().items.some((item) => item.id === saved.saleId)) {
-        store.setState(saved);
+      const savedCart = await readRecord(openKey, isCart);
+      const parkedCarts = (await readRecords(parkedKeyPrefix, isCart))
+        .flatMap(({ data }) => data ?? [])
+        .sort((first, second) => first.parkedAt.localeCompare(second.parkedAt));
+      // On iOS a multi-key write is not atomic for large values, so a crash can leave a moved cart open as well.
+      const movedIds = [
+        ...outbox.store.getState().items.map(({ id }) => id),
+        ...parkedCarts.map(({ saleId }) => saleId),
+      ];
+      const isStillOpen = savedCart && !movedIds.includes(savedCart.saleId);
+      if (savedCart && !isStillOpen) {
+        await writeRecord(openKey, store.getState().openCart).catch(reportError);
       }
+      store.setState({ parkedCarts, ...(isStillOpen && { openCart: savedCart }) });
     },
 
-    /** Adds to the line with the same product and price, or starts one. Returns the line's id. */
+    /** Adds to the line with the same product and price, or starts one. Returns its id, or null if nothing was added. */
     addLine(newLine) {
-      const { lines } = store.getState();
-      const existing = lines.find((line) => line.productId === newLine.productId && line.price === newLine.price);
+      const { lines } = getOpenCart();
+      const existing = lines.find((line) => canMergeLines(line, newLine));
+      if (pendingMove || (!existing && lines.length >= MAX_LINE_COUNT)) {
+        return null;
+      }
       if (existing) {
         setQuantity(existing.id, addQuantities(existing.qty, newLine.qty));
         return existing.id;
       }
       const id = randomUUID();
-      setLines([...lines, { ...newLine, id }]);
+      updateOpenCart({ lines: [...lines, { ...newLine, id }] });
       return id;
     },
 
-    /**
-     * Moves the cart into the outbox and returns the sale's summary. A second call while the first
-     * is writing joins it. On StorageError the cart is unchanged and nothing was sold.
-     */
-    checkOut(details) {
-      if (store.getState().lines.length === 0) {
-        return Promise.reject(new Error('checkOut was called with an empty cart'));
-      }
-      pendingCheckout ??= enqueueSale(details).finally(() => {
-        pendingCheckout = null;
-      });
-      return pendingCheckout;
+    /** Moves the cart into the outbox and returns the sale's summary. On StorageError nothing was sold. */
+    checkOut: (details) => runMove(() => enqueueSale(details)),
+
+    /** Parks the open cart and opens an empty one. On StorageError the cart stays open. */
+    park: () => runMove(parkOpenCart),
+
+    /** Opens the parked cart with saleId, after parking the open one if it has lines. */
+    resume: (saleId) => runMove(() => resumeParkedCart(saleId)),
+
+    async discardParked(saleId) {
+      await removeRecord(getParkedKey(saleId));
+      store.setState({ parkedCarts: listOtherParkedCarts(saleId) });
     },
   };
 }

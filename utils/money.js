@@ -1,4 +1,4 @@
-import { parseScaled } from './decimal';
+import { parseScaled, prorate } from './decimal';
 
 /** The largest amount in minor units, as in the API's Amount schema. */
 export const MAX_AMOUNT = 99_999_999_999;
@@ -16,6 +16,11 @@ export function toMajorUnits(amount, exponent) {
 /** Returns the text that parseAmount reads back as amount. */
 export function toAmountText(amount, exponent) {
   return toMajorUnits(amount, exponent).toFixed(exponent);
+}
+
+/** Returns the same number of major units in the minor units of toExponent, rounded half up. */
+export function convertAmount(amount, fromExponent, toExponent) {
+  return prorate(amount, 10 ** toExponent, 10 ** fromExponent);
 }
 
 /** Applies a keypad key to an amount, filling minor units from the right. */

@@ -34,7 +34,14 @@ export function buildSale({ id, storeId, lines, taxIncluded, payment, cashierMem
   return {
     id,
     storeId,
-    lines: lines.map(({ productId, qty, price, taxRate }) => ({ productId, qty, price, taxRate })),
+    lines: lines.map(({ productId, barcode, qty, price, discount, taxRate }) => ({
+      productId,
+      barcode,
+      qty,
+      price,
+      discount,
+      taxRate,
+    })),
     total: getLinesTotal(lines, taxIncluded),
     taxIncluded,
     ...payment,

@@ -7,16 +7,18 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { OptionSheet } from '../../components/OptionSheet';
 import { requestConfirmation } from '../../hooks/confirmation';
 import { useAccount } from '../../hooks/useAccount';
-import { useCart } from '../../hooks/useCart';
+import { useCanOpen } from '../../hooks/useCanOpen';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
+import { useShiftPayments } from '../../hooks/useShiftPayments';
 import { DESTINATIONS } from '../../navigation/destinations';
 
-export function CheckoutActions() {
+export function CheckoutActions({ cart }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { membership, stores } = useAccount();
   const { store, selectStore } = useSelectedStore();
-  const cart = useCart();
+  const { shiftId } = useShiftPayments(store.id);
+  const canOpen = useCanOpen();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   // A cashier has no tab bar, so the register is also their way to everything else.
@@ -34,19 +36,22 @@ export function CheckoutActions() {
     }
   }
 
+  const linkTo = (routeName, title, appearance = DESTINATIONS[routeName]) =>
+    canOpen(routeName) && { ...appearance, title, onPress: () => navigation.navigate(routeName) };
+
   const actions = [
+    (store.shiftsEnabled || shiftId) && linkTo('Shift', t('shifts.title'), DESTINATIONS.Shifts),
+    linkTo('FindSale', t('checkout.findSale'), DESTINATIONS.SalesHistory),
+    isCashier && linkTo('CashierSignIn', t('checkout.changeCashier'), DESTINATIONS.Team),
     stores.length > 1 && {
       icon: 'location-outline',
       title: t('checkout.changeStore'),
       subtitle: store.name,
       onPress: () => setOpenSheet('store'),
     },
+    linkTo('Sync', t('destinations.Sync')),
+    isCashier && linkTo('Settings', t('destinations.Settings')),
     cart.lines.length > 0 && { icon: 'trash-outline', tone: 'red', title: t('checkout.clear'), onPress: confirmClear },
-    isCashier && {
-      ...DESTINATIONS.Settings,
-      title: t('destinations.Settings'),
-      onPress: () => navigation.navigate('Settings'),
-    },
   ];
 
   return (

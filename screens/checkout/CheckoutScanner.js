@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
+import { RefusedScanNotice } from './RefusedScanNotice';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Stepper } from '../../components/Stepper';
-import { useCart } from '../../hooks/useCart';
 import { useFormat } from '../../hooks/useFormat';
 import { Scanner } from '../scanner/Scanner';
-import { UnknownBarcodeBanner } from '../scanner/UnknownBarcodeBanner';
 
 /** Scans continuously into the cart, and shows what the last scan did. */
-export function CheckoutScanner({ entry, onClose }) {
+export function CheckoutScanner({ cart, entry, onClose }) {
   const { t } = useTranslation();
   const { formatMoney, formatUnitPrice } = useFormat();
-  const { lines, total, setQuantity } = useCart();
-  const { lineId, unknownBarcode, inactiveProduct } = entry.lastEntry;
-  const line = lines.find(({ id }) => id === lineId);
+  const { lines, total, setQuantity } = cart;
+  const line = lines.find(({ id }) => id === entry.lastEntry.lineId);
 
   function close() {
     entry.clearLastEntry();
@@ -24,8 +21,7 @@ export function CheckoutScanner({ entry, onClose }) {
 
   const status = (
     <>
-      {unknownBarcode && <UnknownBarcodeBanner barcode={unknownBarcode} onCreate={entry.clearLastEntry} />}
-      {inactiveProduct && <Banner message={t('checkout.inactive', { name: inactiveProduct.name })} />}
+      <RefusedScanNotice entry={entry} />
       {line && (
         <Row
           icon="checkmark"
@@ -44,7 +40,7 @@ export function CheckoutScanner({ entry, onClose }) {
     <Scanner
       onScan={entry.addBarcode}
       onClose={close}
-      isPaused={Boolean(entry.productToMeasure)}
+      isPaused={Boolean(entry.incompleteLine)}
       status={status}
       action={<Button label={t('checkout.doneScanning', { total: formatMoney(total) })} onPress={close} />}
     />

@@ -1,58 +1,63 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ScreenScanInput } from './ScreenScanInput';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FigureRow } from '../../components/FigureRow';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
+import { SaleBreakdown } from '../../components/SaleBreakdown';
+import { SalePrintButtons } from '../../components/SalePrintButtons';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
+import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useServices';
-import { tones } from '../../theme';
+import { layout, tones } from '../../theme';
+
+// "New sale" appears where "Finish sale" was, so it ignores touches for longer than a double tap takes.
+const DOUBLE_TAP_GUARD_MS = 700;
 
 export function SaleSummaryScreen({ navigation, route }) {
   const { summary } = route.params;
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const { formatMoney, formatQuantity } = useFormat();
+  const { membership } = useAccount();
+  const { formatMoney } = useFormat();
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
 
   useEffect(() => {
     haptics.signalSuccess();
+    const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
   }, [haptics]);
 
+  const footer = (
+    <View style={layout.stack} pointerEvents={acceptsTouches ? 'auto' : 'none'}>
+      <SalePrintButtons sale={summary} cashierName={membership.displayName} />
+      <Button label={t('checkout.summary.newSale')} onPress={navigation.goBack} />
+    </View>
+  );
+
   return (
-    <Screen
-      title={t('checkout.summary.title')}
-      subtitle={summary.number}
-      footer={<Button label={t('checkout.summary.newSale')} onPress={navigation.goBack} />}
-    >
+    <Screen title={t('checkout.summary.title')} subtitle={summary.number} footer={footer}>
+      <ScreenScanInput onScan={(scannedBarcode) => navigation.popTo('Checkout', { scannedBarcode })} />
       <Card>
         <Notice icon="checkmark" tone="green" title={t('checkout.summary.complete')} />
-        <FigureRow label={t('common.total')} value={formatMoney(summary.total)} isTotal={!summary.change} />
-        <FigureRow label={t(`methods.${summary.method}`)} value={formatMoney(summary.tendered ?? summary.total)} />
-        {summary.change > 0 && (
+        {summary.change > 0 ? (
           <FigureRow
             label={t('checkout.payment.change')}
             value={formatMoney(summary.change)}
             color={tones.green.text}
             isTotal
           />
+        ) : (
+          <FigureRow label={t('checkout.summary.paid')} value={formatMoney(summary.total)} isTotal />
         )}
       </Card>
       <SyncBanner />
-      <RowGroup>
-        {summary.lines.map((line) => (
-          <Row
-            key={line.lineNumber}
-            title={line.name}
-            subtitle={`${formatQuantity(line.qty, line.unit)} × ${formatMoney(line.price)}`}
-            value={formatMoney(line.total)}
-          />
-        ))}
-      </RowGroup>
+      <SaleBreakdown sale={summary} />
     </Screen>
   );
 }

@@ -1,63 +1,79 @@
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
-import { useCart } from '../../hooks/useCart';
-import { useFindByBarcode } from '../../hooks/useCatalog';
-import { getTaxRate } from '../../utils/pricing';
+import { useCodeLookup } from '../../hooks/useRegisterProducts';
+import { useDevice } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { buildProductLine, buildUnknownLine, MAX_LINE_COUNT } from '../../utils/cart';
 
 /**
- * Turns searches and scans into cart lines. `lastEntry` is the outcome of the latest one:
- * `{ lineId }`, `{ unknownBarcode }` or `{ inactiveProduct }`.
+ * Turns searches and scans into lines of cart. `lastEntry` is the outcome of the latest one: `{ lineId }`,
+ * `{ unknownBarcode }` or `{ inactiveProduct }`. `incompleteLine` waits for its price or quantity.
  */
-export function useCartEntry() {
+export function useCartEntry({ lines, addLine }) {
+  const { t } = useTranslation();
   const { organization } = useAccount();
-  const { addLine } = useCart();
-  const findByBarcode = useFindByBarcode();
+  const { haptics } = useDevice();
+  const { showFailure } = useToast();
+  const { resolveCode, isWholeCode } = useCodeLookup();
   const [query, setQuery] = useState('');
-  const [productToMeasure, setProductToMeasure] = useState(null);
+  const [incompleteLine, setIncompleteLine] = useState(null);
   const [lastEntry, setLastEntry] = useState({});
 
-  const addQuantity = useCallback(
-    (product, qty) => {
-      const { id: productId, name, unit, salePrice: price } = product;
-      setLastEntry({
-        lineId: addLine({ productId, name, unit, qty, price, taxRate: getTaxRate(product, organization) }),
-      });
+  const enterLine = useCallback(
+    (line) => {
+      setQuery('');
+      if (line.price === undefined || line.qty === undefined) {
+        setIncompleteLine(line);
+        return;
+      }
+      const lineId = addLine(line);
+      setLastEntry({ lineId });
+      if (!lineId) {
+        showFailure(t('checkout.notAdded', { maxLineCount: MAX_LINE_COUNT }));
+      }
     },
-    [addLine, organization],
+    [addLine, showFailure, t],
   );
 
   const addProduct = useCallback(
-    (product) => {
-      setQuery('');
-      if (product.unit === 'pcs') {
-        addQuantity(product, 1);
-      } else {
-        setProductToMeasure(product);
-      }
-    },
-    [addQuantity],
+    (product) => enterLine(buildProductLine(product, organization)),
+    [enterLine, organization],
   );
 
+  function refuseEntry(outcome) {
+    setQuery('');
+    setLastEntry(outcome);
+    haptics.signalError();
+  }
+
   function addBarcode(barcode) {
-    const product = findByBarcode(barcode);
+    const { product, ...labelValues } = resolveCode(barcode) ?? {};
+    const pricedLine = lines.find((line) => line.barcode === barcode);
     if (product?.active) {
-      addProduct(product);
+      enterLine({ ...buildProductLine(product, organization), ...labelValues });
+    } else if (product) {
+      refuseEntry({ inactiveProduct: product });
+    } else if (pricedLine) {
+      enterLine({ ...buildUnknownLine(barcode, organization), price: pricedLine.price });
     } else {
-      setLastEntry(product ? { inactiveProduct: product } : { unknownBarcode: barcode });
+      refuseEntry({ unknownBarcode: barcode });
     }
   }
 
   return {
     query,
     setQuery,
-    submitQuery: () => addBarcode(query.trim()),
+    submitQuery: (text) => isWholeCode(text.trim()) && addBarcode(text.trim()),
     addProduct,
     addBarcode,
     lastEntry,
     clearLastEntry: () => setLastEntry({}),
-    productToMeasure,
-    addMeasuredQuantity: (qty) => qty > 0 && addQuantity(productToMeasure, qty),
-    cancelMeasuring: () => setProductToMeasure(null),
+    sellUnknownBarcode: () => enterLine(buildUnknownLine(lastEntry.unknownBarcode, organization)),
+    incompleteLine,
+    completeLine: (values) => enterLine({ ...incompleteLine, ...values }),
+    // A sheet also closes after it has submitted, when the line may already wait for its other value.
+    closePrompt: () => setIncompleteLine((current) => (current === incompleteLine ? null : current)),
   };
 }

@@ -1,0 +1,106 @@
+const { expect, test } = require('./support/fixtures');
+
+const WINE_BARCODE = '4006381333931';
+const CHEESE_LABEL = '2100001027506';
+
+async function openCheckout(phone, shop) {
+  const { id, name, city, timeZone } = shop.store;
+  await shop.request('PUT', `/stores/${id}`, { name, city, timeZone, shiftsEnabled: true });
+  await shop.request('PATCH', '/organization', {
+    defaultTaxRate: 5,
+    taxIncluded: false,
+    scaleLabels: [{ prefix: '21', content: 'weight' }],
+  });
+  await shop.addProduct({ name: 'Wine', salePrice: 990, barcodes: [WINE_BARCODE] });
+  await shop.addProduct({ name: 'Cheese', sku: '00001', unit: 'kg', salePrice: 380, taxRate: 0 });
+  await phone.signIn(shop.ownerPhone);
+  await phone.expectText('Make your first sale');
+  await phone.tap('Sell');
+}
+
+/** Types each barcode and Enter, as a Bluetooth scanner does. */
+async function typeScans({ page }, ...barcodes) {
+  for (const barcode of barcodes) {
+    await expect(page.getByTestId('keyboard-scan-input')).toBeFocused();
+    await page.keyboard.type(`${barcode}\n`);
+  }
+}
+
+async function finishSale(phone, buttonLabel = 'Finish sale') {
+  await phone.tap(buttonLabel);
+  await phone.tap('New sale');
+}
+
+test("a shift's report on the phone, with sales still queued, equals the server's", async ({ phone, shop }) => {
+  await openCheckout(phone, shop);
+  await phone.tap(/^No shift is open/);
+  await phone.tap('Open shift');
+  await phone.fill('Opening cash', '50');
+  await phone.tap('Start shift');
+  await phone.tap('Back');
+
+  await typeScans(phone, WINE_BARCODE);
+  await phone.tap('Pay €10.40');
+  await phone.tapKeys('2000');
+  await finishSale(phone);
+
+  await typeScans(phone, CHEESE_LABEL);
+  await phone.tap('Pay €10.45');
+  await phone.tap('Card', 'radio');
+  await finishSale(phone, 'Approved, finish sale');
+
+  await phone.setOffline(true);
+  await typeScans(phone, WINE_BARCODE, WINE_BARCODE);
+  await phone.tap('Pay €20.79');
+  await phone.tap('Split', 'radio');
+  await phone.tapKeys('1500');
+  await phone.tap('Approved, take the cash');
+  await finishSale(phone);
+
+  await typeScans(phone, WINE_BARCODE, CHEESE_LABEL, '96385074');
+  await phone.tap('Sell anyway');
+  await phone.fill('Price', '1');
+  await phone.tap('Done');
+  await phone.tap('Discount on the cart');
+  await phone.fill('Percent off', '10');
+  await phone.tap('Apply discount');
+  await phone.tap('Pay €19.71');
+  await finishSale(phone);
+
+  await phone.restart();
+  await phone.tap('Sell');
+  await phone.tap('More actions');
+  await phone.tap('Shift');
+  await phone.tap('Cash out');
+  await phone.fill('Amount', '20');
+  await phone.tap('Save');
+  await phone.tap('Count cash and close');
+  await phone.fill('Counted cash', '65');
+  await phone.tap('Close shift');
+  await phone.expectText('Last shift');
+
+  const expectFigure = (label, value) => expect(phone.getText(label).locator('..')).toHaveText(label + value);
+  await phone.expectText('4 sales');
+  await expectFigure('Cash', '€35.90');
+  await expectFigure('Card', '€25.45');
+  await expectFigure('Expected cash', '€65.90');
+  await expectFigure('Difference', '−€0.90');
+
+  await phone.setOffline(false);
+  await expect
+    .poll(async () => (await shop.request('GET', '/shifts')).items)
+    .toMatchObject([{ saleCount: 4, cashSales: 3590, cardSales: 2545, expectedCash: 6590, difference: -90 }]);
+});
+
+test("a scanner's keys during payment change neither the tendered amount nor the cart", async ({ phone, shop }) => {
+  await openCheckout(phone, shop);
+  await typeScans(phone, WINE_BARCODE);
+  await phone.tap('Pay €10.40');
+  await phone.tapKeys('2000');
+
+  await typeScans(phone, WINE_BARCODE);
+
+  await phone.expectText('Not added. Close the payment to scan more.');
+  await expect(phone.getText('Received').locator('..')).toContainText('€20.00');
+  await expect(phone.getText('Change').locator('..')).toContainText('€9.60');
+});

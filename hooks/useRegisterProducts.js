@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from './useAccount';
+import { useProductSearch } from './useCatalog';
+import { useWorkspace } from './useWorkspace';
+import { isBarcode } from '../utils/barcode';
+import { resolveBarcode } from '../utils/scaleLabel';
+
+const MAX_QUICK_PRODUCT_COUNT = 30;
+// Not refreshed after each sale, because buttons that change their order get tapped by mistake.
+const POPULAR_STALE_TIME_MS = 60 * 60 * 1000;
+
+/** Returns the products that get a one-tap button: those sold often in storeId, then those without a barcode. */
+export function useQuickProducts(storeId) {
+  const { catalog, popularProducts } = useWorkspace();
+  const allProducts = useProductSearch('');
+  const popularIds = useStore(popularProducts.store, (state) => state.productIdsByStoreId[storeId]);
+  useQuery({
+    queryKey: ['catalog', 'popular', storeId],
+    queryFn: () => popularProducts.sync(storeId),
+    staleTime: POPULAR_STALE_TIME_MS,
+  });
+
+  return useMemo(() => {
+    const popular = (popularIds ?? []).map(catalog.getProduct);
+    const unlabelled = allProducts.filter((product) => product.barcodes.length === 0);
+    return [...new Set([...popular, ...unlabelled])]
+      .filter((product) => product?.active)
+      .slice(0, MAX_QUICK_PRODUCT_COUNT);
+  }, [allProducts, catalog, popularIds]);
+}
+
+/** Returns the lookups of scanned and typed codes. They need no request. */
+export function useCodeLookup() {
+  const { catalog } = useWorkspace();
+  const { scaleLabels } = useAccount().organization;
+  const resolveCode = (barcode) => resolveBarcode(barcode, catalog, scaleLabels);
+  return {
+    resolveCode,
+    /** Reports whether text from the search box is a whole code, known or not, and not a search. */
+    isWholeCode: (text) =>
+      isBarcode(text) && (Boolean(resolveCode(text)) || (/^\S*\d\S*$/.test(text) && catalog.search(text).length === 0)),
+  };
+}
