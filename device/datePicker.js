@@ -10,7 +10,7 @@ const toInstant = (date) => moment(date).hour(12).toDate();
 const toDate = (instant) => moment(instant).format('YYYY-MM-DD');
 
 // The library's component would open the dialog again on each render, which resets the user's choice.
-function DateDialog({ value, maxDate, onChange, onDismiss }) {
+export function DateDialog({ value, maxDate, onChange, onDismiss }) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -33,7 +33,7 @@ function DateDialog({ value, maxDate, onChange, onDismiss }) {
   return null;
 }
 
-function InlineCalendar({ label, value, maxDate, onChange }) {
+export function InlineCalendar({ label, value, maxDate, onChange }) {
   return (
     <DateTimePicker
       mode="date"

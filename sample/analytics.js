@@ -1,37 +1,131 @@
-import { getToday, listSales } from './sales';
-import { addDays } from '../utils/dates';
-import { sumBy } from '../utils/decimal';
-import { addQuantities } from '../utils/quantity';
+import { listStockLevels, stores } from './catalog';
+import { getToday, listSales, listSalesInRange, productsById } from './sales';
+import { getPresetRange, getPreviousRange } from '../utils/dateRange';
+import { listDates } from '../utils/dates';
+import { sumBy, toThousandths } from '../utils/decimal';
 
-const sumTurnover = (sales) => sumBy(sales, (sale) => sale.total);
+const TOP_PRODUCT_COUNT = 10;
+const DASHBOARD_PRODUCT_COUNT = 5;
 
-function rankByQuantity(sales) {
-  const totalsByProductId = new Map();
-  for (const { productId, name, unit, qty, total } of sales.flatMap((sale) => sale.lines)) {
-    const totals = totalsByProductId.get(productId) ?? { productId, name, unit, qty: 0, revenue: 0 };
-    totalsByProductId.set(productId, {
-      ...totals,
-      qty: addQuantities(totals.qty, qty),
-      revenue: totals.revenue + total,
-    });
+const sumTotals = (records) => sumBy(records, (record) => record.total);
+const sumQuantities = (lines) => sumBy(lines, (line) => toThousandths(line.qty)) / 1000;
+const listLines = (sales) => sales.flatMap((sale) => sale.lines);
+const sumRefunds = (sales) => sumBy(sales, (sale) => sumTotals(sale.refunds));
+const sumDiscounts = (sales) => sumBy(listLines(sales), (line) => line.discount);
+const listStores = (storeId) => stores.filter(({ id }) => !storeId || id === storeId);
+
+const compareTurnover = (first, second) => second.turnover - first.turnover;
+const compareQuantity = (first, second) => second.qty - first.qty || second.revenue - first.revenue;
+const compareRevenue = (first, second) => second.revenue - first.revenue || second.qty - first.qty;
+
+function groupByField(records, field) {
+  const groups = new Map();
+  for (const record of records) {
+    if (!groups.has(record[field])) {
+      groups.set(record[field], []);
+    }
+    groups.get(record[field]).push(record);
   }
-  return [...totalsByProductId.values()].sort(
-    (first, second) => second.qty - first.qty || second.revenue - first.revenue,
-  );
+  return groups;
+}
+
+function listDailyTurnover(sales, { from, to }, getTurnover = sumTotals) {
+  const salesByDate = groupByField(sales, 'localDate');
+  return listDates(from, to).map((date) => ({ date, turnover: getTurnover(salesByDate.get(date) ?? []) }));
+}
+
+function summarizeProduct(productId, lines) {
+  const { name, unit } = productsById.get(productId);
+  return { productId, name, unit, qty: sumQuantities(lines), revenue: sumTotals(lines) };
+}
+
+function rankProducts(sales, compare, count) {
+  const linesByProductId = groupByField(listLines(sales), 'productId');
+  const totals = [...linesByProductId].map(([productId, lines]) => summarizeProduct(productId, lines));
+  return totals.sort(compare).slice(0, count);
+}
+
+function summarizeStore({ id, name }, sales) {
+  const storeSales = sales.filter((sale) => sale.storeId === id);
+  return { storeId: id, name, turnover: sumTotals(storeSales), saleCount: storeSales.length };
+}
+
+function summarizeCashier([membershipId, sales]) {
+  return {
+    membershipId,
+    name: sales[0].cashierName,
+    turnover: sumTotals(sales),
+    saleCount: sales.length,
+    refunds: sumRefunds(sales),
+    discounts: sumDiscounts(sales),
+    markedSaleCount: sales.filter((sale) => sale.marks.length > 0).length,
+    paidElsewhere: 0,
+  };
+}
+
+// A sample refund takes a whole line on the day of its sale, and its goods are not recovered.
+function summarizeLines(lines) {
+  const keptLines = lines.filter((line) => line.refundedQty === 0);
+  const tax = sumBy(keptLines, (line) => line.tax);
+  const cost = sumBy(lines, (line) => toThousandths(line.qty) * productsById.get(line.productId).purchasePrice) / 1000;
+  return { tax, grossProfit: lines.length > 0 ? Math.round(sumTotals(keptLines) - tax - cost) : undefined };
 }
 
 export const analyticsApi = {
   async getDashboard({ storeId }) {
     const sales = listSales(0, storeId);
+    const week = { ...getPresetRange('last7Days', getToday()), storeId };
     return {
-      turnover: sumTurnover(sales),
+      turnover: sumTotals(sales),
       saleCount: sales.length,
-      lastWeekTurnover: sumTurnover(listSales(7, storeId)),
-      dailyTurnover: [6, 5, 4, 3, 2, 1, 0].map((daysAgo) => ({
-        date: addDays(getToday(), -daysAgo),
-        turnover: sumTurnover(listSales(daysAgo, storeId)),
+      lastWeekTurnover: sumTotals(listSales(7, storeId)),
+      dailyTurnover: listDailyTurnover(listSalesInRange(week), week),
+      topProducts: rankProducts(sales, compareQuantity, DASHBOARD_PRODUCT_COUNT),
+    };
+  },
+
+  async getAnalytics(range) {
+    const { storeId } = range;
+    const sales = listSalesInRange(range);
+    const turnover = sumTotals(sales);
+    const refunds = sumRefunds(sales);
+    return {
+      turnover,
+      dailyTurnover: listDailyTurnover(sales, range),
+      turnoverByMethod: {
+        cash: sumBy(sales, (sale) => sale.cashAmount),
+        card: sumBy(sales, (sale) => sale.cardAmount),
+      },
+      topByQuantity: rankProducts(sales, compareQuantity, TOP_PRODUCT_COUNT),
+      topByRevenue: rankProducts(sales, compareRevenue, TOP_PRODUCT_COUNT),
+      saleCount: sales.length,
+      averageSale: sales.length > 0 ? Math.round(turnover / sales.length) : 0,
+      previousTurnover: sumTotals(listSalesInRange({ ...getPreviousRange(range), storeId })),
+      ...summarizeLines(listLines(sales)),
+      revenueWithoutCost: 0,
+      refunds,
+      discounts: sumDiscounts(sales),
+      net: turnover - refunds,
+      paidElsewhere: 0,
+      byStore: listStores(storeId)
+        .map((store) => summarizeStore(store, sales))
+        .sort(compareTurnover),
+      byCashier: [...groupByField(sales, 'cashierMembershipId')].map(summarizeCashier).sort(compareTurnover),
+    };
+  },
+
+  async getProductReport(productId, range) {
+    const sales = listSalesInRange(range);
+    const listProductLines = (someSales) => listLines(someSales).filter((line) => line.productId === productId);
+    return {
+      ...summarizeProduct(productId, listProductLines(sales)),
+      dailyTurnover: listDailyTurnover(sales, range, (daySales) => sumTotals(listProductLines(daySales))),
+      stock: listStores(range.storeId).map(({ id, name }) => ({
+        storeId: id,
+        name,
+        quantity: listStockLevels(id).find((level) => level.productId === productId).quantity,
       })),
-      topProducts: rankByQuantity(sales).slice(0, 5),
+      lastReceipts: [],
     };
   },
 };

@@ -10,7 +10,7 @@ export const organization = {
   name: 'Corner Market',
   currency: 'EUR',
   currencyExponent: 2,
-  defaultTaxRate: 0,
+  defaultTaxRate: 7,
   taxIncluded: true,
   scaleLabels: [],
 };

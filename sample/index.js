@@ -1,6 +1,7 @@
 import { analyticsApi } from './analytics';
 import { listStockLevels, organization, products, stores } from './catalog';
 import { ordersApi } from './orders';
+import { salesApi } from './sales';
 import { stockApi } from './stock';
 import { createMemoryFiles } from '../utils/memoryFiles';
 
@@ -21,6 +22,7 @@ export function createSampleSource() {
       listStock: async ({ storeId, cursor }) => toSyncPage(listStockLevels(storeId), cursor),
       ...analyticsApi,
       ...ordersApi,
+      ...salesApi,
       ...stockApi,
     },
   };

@@ -1,4 +1,4 @@
-import { addDays, addYears, getPeriodStart } from './dates';
+import { addDays, addYears, countDays, getPeriodStart } from './dates';
 
 /** The longest range that the server accepts. */
 export const MAX_RANGE_YEARS = 3;
@@ -23,6 +23,11 @@ export const RANGE_PRESETS = Object.keys(RANGE_BUILDERS);
 /** Returns the inclusive `{ from, to }` of one of RANGE_PRESETS. */
 export function getPresetRange(preset, today) {
   return RANGE_BUILDERS[preset](today);
+}
+
+/** Returns the range of equal length that ends the day before `from`. */
+export function getPreviousRange({ from, to }) {
+  return { from: addDays(from, -countDays(from, to)), to: addDays(from, -1) };
 }
 
 /** Sets the `from` or `to` of range to date, and moves the other bound if the two would cross. */

@@ -2,6 +2,8 @@ import moment from 'moment-timezone';
 
 import { toMajorUnits } from './money';
 
+const COMPACT_SCALES = Object.entries({ billion: 1e9, million: 1e6, thousand: 1e3 });
+
 /** Returns the functions that turn amounts, quantities and times into text for one locale and organization. */
 export function createFormatter({ locale, currency, currencyExponent, timeZone, t }) {
   // The exponent is passed in, because Intl's own differs from ISO 4217 for some currencies.
@@ -18,6 +20,14 @@ export function createFormatter({ locale, currency, currencyExponent, timeZone, 
 
   const formatMoney = (amount) => currencyFormat.format(toMajorUnits(amount, currencyExponent));
   const formatNumber = (value) => numberFormat.format(value);
+
+  /** Shortens an amount for a chart's axis, without the currency. Hermes on iOS has no compact notation. */
+  function formatCompactAmount(amount) {
+    const value = toMajorUnits(amount, currencyExponent);
+    const [scale, divisor] = COMPACT_SCALES.find(([, threshold]) => value >= threshold) ?? [];
+    return scale ? t(`analytics.compact.${scale}`, { value: formatNumber(value / divisor) }) : formatNumber(value);
+  }
+
   /** Formats a YYYY-MM-DD date with one of the patterns under `format.date`. */
   const formatDate = (date, pattern = 'medium') => moment.utc(date).format(t(`format.date.${pattern}`));
 
@@ -29,6 +39,7 @@ export function createFormatter({ locale, currency, currencyExponent, timeZone, 
   }
 
   return {
+    formatCompactAmount,
     formatDate,
     formatDateRange,
     formatMoney,

@@ -1,1 +1,12 @@
-export const analyticsRoutes = [];
+export const analyticsRoutes = [
+  {
+    name: 'Analytics',
+    permissions: ['viewAnalytics'],
+    getComponent: () => require('./AnalyticsScreen').AnalyticsScreen,
+  },
+  {
+    name: 'ProductReport',
+    permissions: ['viewAnalytics'],
+    getComponent: () => require('./ProductReportScreen').ProductReportScreen,
+  },
+];

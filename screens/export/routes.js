@@ -1,1 +1,3 @@
-export const exportRoutes = [];
+export const exportRoutes = [
+  { name: 'Export', permissions: ['export'], getComponent: () => require('./ExportScreen').ExportScreen },
+];
