@@ -21,7 +21,7 @@ export function AdjustmentPreview({ product, storeId, qtyDelta }) {
   return (
     <Card style={styles.card}>
       <Row
-        leading={<Avatar name={product.name} />}
+        leading={<Avatar name={product.name} photoId={product.photoId} />}
         title={product.name}
         subtitle={t('stock.adjustment.before', { quantity: formatLevel(quantity) })}
       />

@@ -28,7 +28,7 @@ export function StockLevelCard({ product, store }) {
       <StockSyncBanner stores={[store]} />
       <Card style={styles.card}>
         <Row
-          leading={<Avatar name={product.name} />}
+          leading={<Avatar name={product.name} photoId={product.photoId} />}
           title={product.name}
           subtitle={
             product.minStock > 0 && t('stock.minimum', { quantity: formatQuantity(product.minStock, product.unit) })

@@ -35,7 +35,7 @@ export const StockRow = memo(function StockRow({ product, storeId, onPress }) {
   const minimum =
     product.minStock > 0 && t('stock.minimum', { quantity: formatQuantity(product.minStock, product.unit) });
   const detail = product.active ? minimum : t('common.inactive');
-  const common = { leading: <Avatar name={product.name} />, title: product.name };
+  const common = { leading: <Avatar name={product.name} photoId={product.photoId} />, title: product.name };
 
   if (stores.length === 1) {
     const [store] = stores;
