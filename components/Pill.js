@@ -4,12 +4,12 @@ import { radii, spacing, tones } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Pill({ label, tone = 'grey', icon }) {
+export function Pill({ label, tone = 'grey', icon, numberOfLines = 1 }) {
   const { fill, text } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: fill }]}>
       {icon && <Icon name={icon} size={13} color={text} />}
-      <Text variant="pill" color={text} numberOfLines={1}>
+      <Text variant="pill" color={text} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </View>
