@@ -11,6 +11,13 @@ async function requestCode(routes) {
   return app;
 }
 
+async function enterPin(pin) {
+  for (const digit of pin) {
+    await press(digit);
+  }
+  await press('Sign in');
+}
+
 test('a national number is sent in international form', async () => {
   const { server } = await requestCode();
 
@@ -47,4 +54,30 @@ test('a revoked session returns to Welcome', async () => {
   await app.sendEvent({ topic: 'account' });
 
   expect(await screen.findByRole('button', { name: 'Cashier sign-in' })).toBeOnTheScreen();
+});
+
+test('a store code is sent in capitals', async () => {
+  const { server } = await renderApp({ me: null });
+  await press('Cashier sign-in');
+  await type('Store code', 'k7m 4qx');
+  await press('Continue');
+
+  await enterPin('4821');
+
+  expect(server.listBodies('POST /auth/cashier')).toEqual([{ storeCode: 'K7M4QX', pin: '4821' }]);
+});
+
+test('the current session remains after a wrong PIN', async () => {
+  await renderApp({ routes: { 'POST /auth/cashier': () => refuse(401, 'invalid_pin', { attemptsLeft: 3 }) } });
+  await press('More', 'tab');
+  await press('Settings');
+  await press(/Cashier sign-in/);
+  await type('Store code', 'K7M4QX');
+  await press('Continue');
+
+  await enterPin('0000');
+  await screen.findByText('Wrong code or PIN. 3 attempts left.');
+  await press('Back');
+
+  expect(await screen.findByText('Owner · Test Market')).toBeOnTheScreen();
 });

@@ -1,0 +1,106 @@
+const { randomUUID } = require('node:crypto');
+
+const { enterStoreCode, submitPin } = require('../support/cashier');
+const { test } = require('../support/fixtures');
+const { createShop } = require('../support/shop');
+const { addMember, inviteMember } = require('../support/team');
+
+const LONG_NAME = 'Alexandria Wilhelmina Featherstonehaugh-Montgomery of the Northern Harbour Market';
+
+const addStore = (shop, name) =>
+  shop.request('PUT', `/stores/${randomUUID()}`, { name, city: 'Hamburg', timeZone: 'UTC', shiftsEnabled: true });
+
+test('cashier sign-in', async ({ phone, shop }) => {
+  await phone.tap('Cashier sign-in');
+  await phone.expectText('Which store is this?');
+  await phone.saveScreenshot('team-cashier-code');
+  await enterStoreCode(phone, shop.store.code);
+  await phone.tapKeys('000');
+  await phone.saveScreenshot('team-cashier-pin');
+  await submitPin(phone, '0');
+  await phone.expectText(/4 attempts left/);
+  await phone.saveScreenshot('team-cashier-wrong');
+  for (const message of [/3 attempts/, /2 attempts/, /1 attempt/, /Try again in/]) {
+    await submitPin(phone, '0000');
+    await phone.expectText(message);
+  }
+  await phone.saveScreenshot('team-cashier-locked');
+});
+
+test('team', async ({ phone, server, shop }) => {
+  await phone.signIn(shop.ownerPhone);
+  await phone.openFromMore('Team');
+  await phone.saveScreenshot('team-list-empty');
+  await addStore(shop, 'Harbour');
+  await addMember(server, shop, { displayName: 'Maria Keller' });
+  await inviteMember(shop, { role: 'stock_clerk', displayName: LONG_NAME });
+  await shop.addCashier('4821', 'Anna Roth');
+  const ben = await shop.addCashier('9053', 'Ben Okafor');
+  await shop.request('PATCH', `/memberships/${ben.id}`, { active: false });
+  await phone.expectText('Inactive');
+  await phone.saveScreenshot('team-list');
+  await phone.tap('Add person');
+  await phone.saveScreenshot('team-list-roles');
+  await phone.tap(/^Cashier/);
+  await phone.saveScreenshot('team-member-new-cashier');
+  await phone.tap('Back');
+  await phone.tap('Add person');
+  await phone.tap(/^Manager/);
+  await phone.tap('Send invitation');
+  await phone.saveScreenshot('team-member-invite');
+  await phone.tap('Back');
+  await phone.tap(/^Ben/);
+  await phone.expectNoText('Check the marked fields');
+  await phone.saveScreenshot('team-member-inactive');
+  await phone.tap('Back');
+  await phone.tap(/^Maria/);
+  await phone.saveScreenshot('team-member-manager');
+  await phone.tap('Transfer ownership');
+  await phone.saveScreenshot('team-member-transfer');
+});
+
+test('stores and phones', async ({ phone, shop }) => {
+  const longStore = await addStore(shop, LONG_NAME);
+  const reportStatus = (status) => shop.request('PUT', `/devices/${randomUUID()}`, status);
+  await reportStatus({ name: 'Pixel 8', storeId: shop.store.id, pendingCount: 0, failedCount: 0 });
+  await reportStatus({ name: 'iPhone 13', storeId: longStore.id, pendingCount: 12, failedCount: 1 });
+  await phone.signIn(shop.ownerPhone);
+  await phone.openFromMore('Stores');
+  await phone.saveScreenshot('team-stores');
+  await phone.tap(/^Currency/);
+  await phone.saveScreenshot('team-stores-currency');
+  await phone.getControl('Close').click({ position: { x: 10, y: 10 } });
+  await phone.tap('Replace the code of Main Street');
+  await phone.saveScreenshot('team-stores-replace-code');
+  await phone.tap('Cancel');
+  await phone.tap(/^Main Street/);
+  await phone.saveScreenshot('team-stores-editor');
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await phone.tap('Phones');
+  await phone.saveScreenshot('team-phones');
+  await phone.tap('Back');
+  await phone.setOffline(true);
+  await phone.tap('Team');
+  await phone.saveScreenshot('team-list-offline');
+});
+
+test('invitation, settings and deletion', async ({ phone, server, shop }) => {
+  await inviteMember(await createShop(server, { businessName: LONG_NAME }), { phoneNumber: shop.ownerPhone });
+  await phone.signIn(shop.ownerPhone);
+  await phone.getControl('Accept').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('team-invitation');
+  await phone.tap('Accept');
+  await phone.expectText(/^Welcome to/);
+  await phone.expectNoText(/^Welcome to/);
+  await phone.openFromMore('Settings');
+  await phone.saveScreenshot('team-settings');
+  await phone.tap(/^Test Market/, 'radio');
+  await phone.expectText(/^You are now working/);
+  await phone.expectNoText(/^You are now working/);
+  await phone.openFromMore('Settings');
+  await phone.tap('Delete account');
+  await phone.saveScreenshot('team-settings-deletion');
+  await phone.tap(/^Transfer ownership/);
+  await phone.saveScreenshot('team-settings-no-successor');
+});
