@@ -20,7 +20,12 @@ async function findMember(shop, displayName) {
 
 /** Returns everything that the app has stored, secure storage and files included, as one text. */
 function readStoredText(phone) {
-  return phone.page.evaluate(() => JSON.stringify({ ...localStorage }));
+  return phone.page.evaluate(async () => {
+    const handles = await Array.fromAsync((await navigator.storage.getDirectory()).values());
+    // A file that the app replaces or deletes meanwhile cannot be read.
+    const files = await Promise.allSettled(handles.map(async (handle) => (await handle.getFile()).text()));
+    return JSON.stringify([{ ...localStorage }, files]);
+  });
 }
 
 module.exports = { addMember, findMember, inviteMember, readStoredText };
