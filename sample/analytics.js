@@ -1,11 +1,16 @@
 import { listStockLevels, stores } from './catalog';
+import { filterOrders } from './orders';
 import { getToday, listSales, listSalesInRange, productsById } from './sales';
+import { sellers } from './sales.json';
+import { listMovements } from './stock';
 import { getPresetRange, getPreviousRange } from '../utils/dateRange';
-import { listDates } from '../utils/dates';
+import { listDates, toLocalDate } from '../utils/dates';
 import { sumBy, toThousandths } from '../utils/decimal';
 
 const TOP_PRODUCT_COUNT = 10;
 const DASHBOARD_PRODUCT_COUNT = 5;
+const LAST_RECEIPT_COUNT = 5;
+const SUPPLIER = 'City Wholesale';
 
 const sumTotals = (records) => sumBy(records, (record) => record.total);
 const sumQuantities = (lines) => sumBy(lines, (line) => toThousandths(line.qty)) / 1000;
@@ -50,7 +55,18 @@ function summarizeStore({ id, name }, sales) {
   return { storeId: id, name, turnover: sumTotals(storeSales), saleCount: storeSales.length };
 }
 
-function summarizeCashier([membershipId, sales]) {
+/** No sample order has a sale, so each one that was handed over was paid elsewhere. */
+function listOrdersPaidElsewhere({ from, to, storeId }) {
+  return filterOrders({ storeId, status: 'handed_over' }).filter(({ statusChangedAt }) => {
+    const date = toLocalDate(statusChangedAt, stores[0].timeZone);
+    return date >= from && date <= to;
+  });
+}
+
+// The first seller of each store hands its orders over.
+const getHandOverMembershipId = (order) => sellers.find((seller) => seller.storeId === order.storeId).membershipId;
+
+function summarizeCashier(membershipId, sales, orders) {
   return {
     membershipId,
     name: sales[0].cashierName,
@@ -59,7 +75,7 @@ function summarizeCashier([membershipId, sales]) {
     refunds: sumRefunds(sales),
     discounts: sumDiscounts(sales),
     markedSaleCount: sales.filter((sale) => sale.marks.length > 0).length,
-    paidElsewhere: 0,
+    paidElsewhere: sumTotals(orders.filter((order) => getHandOverMembershipId(order) === membershipId)),
   };
 }
 
@@ -69,6 +85,22 @@ function summarizeLines(lines) {
   const tax = sumBy(keptLines, (line) => line.tax);
   const cost = sumBy(lines, (line) => toThousandths(line.qty) * productsById.get(line.productId).purchasePrice) / 1000;
   return { tax, grossProfit: lines.length > 0 ? Math.round(sumTotals(keptLines) - tax - cost) : undefined };
+}
+
+function listLastReceipts(productId, storeId) {
+  return listStores(storeId)
+    .flatMap(({ id }) => listMovements(id, productId))
+    .filter((movement) => movement.kind === 'receipt')
+    .map(({ documentId, documentNumber, qtyDelta, occurredAt }) => ({
+      receiptId: documentId,
+      number: Number(documentNumber),
+      supplier: SUPPLIER,
+      qty: qtyDelta,
+      unitCost: productsById.get(productId).purchasePrice,
+      postedAt: occurredAt,
+    }))
+    .sort((first, second) => second.number - first.number)
+    .slice(0, LAST_RECEIPT_COUNT);
 }
 
 export const analyticsApi = {
@@ -89,6 +121,7 @@ export const analyticsApi = {
     const sales = listSalesInRange(range);
     const turnover = sumTotals(sales);
     const refunds = sumRefunds(sales);
+    const orders = listOrdersPaidElsewhere(range);
     return {
       turnover,
       dailyTurnover: listDailyTurnover(sales, range),
@@ -106,11 +139,13 @@ export const analyticsApi = {
       refunds,
       discounts: sumDiscounts(sales),
       net: turnover - refunds,
-      paidElsewhere: 0,
+      paidElsewhere: sumTotals(orders),
       byStore: listStores(storeId)
         .map((store) => summarizeStore(store, sales))
         .sort(compareTurnover),
-      byCashier: [...groupByField(sales, 'cashierMembershipId')].map(summarizeCashier).sort(compareTurnover),
+      byCashier: [...groupByField(sales, 'cashierMembershipId')]
+        .map(([membershipId, cashierSales]) => summarizeCashier(membershipId, cashierSales, orders))
+        .sort(compareTurnover),
     };
   },
 
@@ -125,7 +160,7 @@ export const analyticsApi = {
         name,
         quantity: listStockLevels(id).find((level) => level.productId === productId).quantity,
       })),
-      lastReceipts: [],
+      lastReceipts: listLastReceipts(productId, range.storeId),
     };
   },
 };

@@ -12,7 +12,8 @@ async function readWorkbook(bytes) {
       frozenRowCount: worksheet.views[0].ySplit,
       widths: worksheet.columns.map((column) => column.width),
       rows: cellRows.map((cells) => cells.map((cell) => cell.value)),
-      numberFormats: cellRows.slice(1).map((cells) => cells.map((cell) => cell.numFmt)),
+      // exceljs reads the built-in default format as undefined.
+      numberFormats: cellRows.slice(1).map((cells) => cells.map((cell) => cell.numFmt ?? 'General')),
     };
   });
 }

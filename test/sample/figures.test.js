@@ -1,5 +1,6 @@
 import { createSampleSource } from '../../sample';
 import { getToday } from '../../sample/sales';
+import { listMovements } from '../../sample/stock';
 import { getPresetRange, getPreviousRange } from '../../utils/dateRange';
 import { sumBy } from '../../utils/decimal';
 
@@ -83,7 +84,22 @@ test("the details of today's sales add up to its discounts", async () => {
   expect((await api.getAnalytics(getRange('today'))).discounts).toBe(sumField(lines, 'discount'));
 });
 
-test.each(['refunds', 'discounts', 'tax', 'grossProfit'])('a week has %s', async (figure) => {
+test("the cashiers' orders paid elsewhere add up", async () => {
+  const { byCashier, paidElsewhere } = await api.getAnalytics(getRange('last7Days'));
+
+  expect(sumField(byCashier, 'paidElsewhere')).toBe(paidElsewhere);
+});
+
+test("a product's last receipt is in its stock history", async () => {
+  const params = { ...getRange('last7Days', 'sample-main'), productId: 'S-101' };
+  const [receipt] = (await api.getProductReport(params.productId, params)).lastReceipts;
+
+  expect(listMovements(params.storeId, params.productId)).toContainEqual(
+    expect.objectContaining({ documentId: receipt.receiptId, qtyDelta: receipt.qty, occurredAt: receipt.postedAt }),
+  );
+});
+
+test.each(['refunds', 'discounts', 'tax', 'grossProfit', 'paidElsewhere'])('a week has %s', async (figure) => {
   expect((await api.getAnalytics(getRange('last7Days')))[figure]).toBeGreaterThan(0);
 });
 
