@@ -11,7 +11,6 @@ import { FormField } from '../../components/FormField';
 import { PhoneField } from '../../components/PhoneField';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
-import { SelectField } from '../../components/SelectField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -22,6 +21,7 @@ import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useIsOnline } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { getLinesTotal } from '../../utils/sale';
+import { StoreField } from '../drafts/StoreField';
 
 /** Edits the `order` param, or places a new order. */
 export function OrderEditorScreen({ navigation, route }) {
@@ -88,13 +88,7 @@ export function OrderEditorScreen({ navigation, route }) {
         autoFocus={!order}
       />
       <PhoneField form={form} label={t('orders.editor.phone')} />
-      {!order && stores.length > 1 && (
-        <SelectField
-          label={t('common.store')}
-          options={stores.map(({ id, name }) => ({ value: id, label: name }))}
-          {...form.bindChoice('storeId')}
-        />
-      )}
+      {!order && stores.length > 1 && <StoreField {...form.bindChoice('storeId')} />}
       <RowGroup>
         <SwitchRow
           title={t('orders.pickup')}

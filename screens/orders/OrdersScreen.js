@@ -38,6 +38,13 @@ export function OrdersScreen({ navigation, route }) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
 
+  // The tab stays mounted, and an earlier search would hide the status that a link asks for.
+  const [previousParams, setPreviousParams] = useState(route.params);
+  if (route.params !== previousParams) {
+    setPreviousParams(route.params);
+    setSearchText('');
+  }
+
   // A search covers every status: a customer who calls does not know theirs.
   const showsFilters = can('viewOrders') && !search;
   const filters = { storeId: storeFilter, status: showsFilters ? status : undefined, search: search || undefined };

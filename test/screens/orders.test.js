@@ -99,6 +99,16 @@ describe('the list', () => {
     await waitFor(() => expect(getListParams(server)).toEqual({ storeId: STORE.id, search: 'lumen' }));
   });
 
+  test("Home's card replaces a search with the open orders", async () => {
+    await openOrders();
+    await type('Number, name or phone', 'lumen');
+    await press('Home', 'tab');
+
+    await press(/Orders open/);
+
+    expect(await screen.findByLabelText('Number, name or phone')).toHaveDisplayValue('');
+  });
+
   test('a cashier has no status tabs and cannot place an order', async () => {
     await openOrders({ role: 'cashier', order: readyPickup });
 
