@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
+import { splitPayment } from '../../utils/sale';
 import { PaymentSheet } from '../checkout/PaymentSheet';
 
 /** Asks how order is paid, and calls the async onHandOver with the payment, or without one when paid elsewhere. */
@@ -19,7 +20,12 @@ export function HandOverSheets({ order, onHandOver, onClose }) {
 
   async function finishHandOver(payment) {
     await onHandOver(payment);
-    showSuccess(t('orders.changed.handed_over'));
+    const change = payment?.tendered
+      ? payment.tendered - splitPayment({ ...payment, total: order.total }).cashAmount
+      : 0;
+    showSuccess(
+      change > 0 ? t('orders.handOver.withChange', { change: formatMoney(change) }) : t('orders.changed.handed_over'),
+    );
     onClose();
   }
   const [handOverUnpaid, isHandingOver] = useAction(() => finishHandOver());

@@ -35,7 +35,9 @@ export function RefundCard({ refund, sale }) {
         ))}
         <View style={styles.total}>
           <Pill label={t(refund.returnsToStock ? 'sales.detail.returned' : 'sales.detail.notReturned')} />
-          <Text variant="subheading">{t('format.decrease', { value: formatMoney(refund.total) })}</Text>
+          <Text variant="subheading" style={styles.amount}>
+            {t('format.decrease', { value: formatMoney(refund.total) })}
+          </Text>
         </View>
       </View>
     </RowGroup>
@@ -44,6 +46,6 @@ export function RefundCard({ refund, sale }) {
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.inline, paddingVertical: spacing.gap },
-  amount: { flexShrink: 0 },
+  amount: { flexShrink: 0, marginLeft: 'auto' },
   total: { ...layout.spread, flexWrap: 'wrap' },
 });

@@ -27,7 +27,9 @@ export function SaleRow({ sale, showsStore, onPress }) {
       <View style={layout.fill}>
         <View style={styles.heading}>
           <Text variant="rowTitle">{`${formatTime(sale.createdAt, store?.timeZone)} · ${t(`methods.${sale.method}`)}`}</Text>
-          <Text variant="rowTitle">{formatMoney(sale.total)}</Text>
+          <Text variant="rowTitle" style={styles.total}>
+            {formatMoney(sale.total)}
+          </Text>
         </View>
         <Text variant="caption" isSecondary numberOfLines={1}>
           {`${sale.number} · ${t('sales.productCount', { count: sale.lineCount })}`}
@@ -51,5 +53,6 @@ export function SaleRow({ sale, showsStore, onPress }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.gap, paddingVertical: spacing.gap },
   heading: { ...layout.spread, flexWrap: 'wrap', rowGap: 0 },
+  total: { marginLeft: 'auto' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight, marginTop: spacing.tight },
 });

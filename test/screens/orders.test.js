@@ -246,6 +246,17 @@ describe('hand-over', () => {
     expect(server.listBodies('POST /orders/:id/status')).toEqual([{ status: 'handed_over' }]);
   });
 
+  test('the change is repeated after a cash payment', async () => {
+    await openOrder({ role: 'cashier', order: readyPickup });
+    await press('Hand over');
+    await press('Take payment');
+
+    await press('€20', 'radio');
+    await press('Finish sale');
+
+    expect(await screen.findByText('Order handed over. Change: €8.20')).toBeOnTheScreen();
+  });
+
   test('the sale id survives a failure and a reopened payment sheet', async () => {
     const routes = { 'POST /orders/:id/status': () => refuse(503, 'busy') };
     const { server } = await openOrder({ role: 'cashier', order: readyPickup, routes });
