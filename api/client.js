@@ -9,7 +9,11 @@ function isApiResponse(response) {
   if (response.status >= 300) {
     return typeof response.data?.code === 'string' && typeof response.data.message === 'string';
   }
-  return response.status === 204 || (typeof response.data === 'object' && response.data !== null);
+  // A 204 confirms a write but has no body, so only the server's own header identifies it.
+  if (response.status === 204) {
+    return Boolean(response.headers['x-request-id']);
+  }
+  return typeof response.data === 'object' && response.data !== null;
 }
 
 /**

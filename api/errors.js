@@ -9,7 +9,9 @@ export class ApiError extends Error {
   name = 'ApiError';
 
   constructor(status, { code, message, details = {} }) {
-    super(message);
+    // The server's message can quote the request body, so it stays out of the one that crash reports carry.
+    super(`The API answered ${status} ${code}`);
+    this.serverMessage = message;
     this.status = status;
     this.code = code;
     this.details = details;

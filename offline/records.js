@@ -27,10 +27,22 @@ export async function readRecord(key, isValid) {
   return decodeRecord(await AsyncStorage.getItem(key), isValid);
 }
 
-/** Returns `{ key, text, data }` for each key with prefix. `data` is null for a damaged record. */
+// One unreadable row fails a whole multiGet, and must not hide the other records.
+async function readPairs(keys) {
+  try {
+    return await AsyncStorage.multiGet(keys);
+  } catch {
+    return Promise.all(keys.map(async (key) => [key, await AsyncStorage.getItem(key).catch(() => null)]));
+  }
+}
+
+/**
+ * Returns `{ key, text, data }` for each key with prefix. `data` is null for a damaged record,
+ * and `text` is null too when storage could not read it.
+ */
 export async function readRecords(prefix, isValid) {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const pairs = await AsyncStorage.multiGet(keys);
+  const pairs = await readPairs(keys);
   return pairs.map(([key, text]) => ({ key, text, data: decodeRecord(text, isValid) }));
 }
 

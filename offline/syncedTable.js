@@ -6,7 +6,7 @@ import { serializeTask } from './tasks';
 // The log is rewritten at start-up once it holds this many rows more than the table.
 const MAX_SUPERSEDED_ROWS = 5000;
 
-const isPage = (page) => Array.isArray(page.items) && typeof page.cursor === 'string';
+const isPage = (page) => page.items.every(Boolean) && typeof page.cursor === 'string';
 
 /**
  * Keeps a copy of a server table that syncs by cursor. On disk it is a log with one page
@@ -51,9 +51,19 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
     }
   }
 
+  async function readLines() {
+    try {
+      return (await files.readText(fileName))?.split('\n').filter(Boolean) ?? [];
+    } catch (error) {
+      isFileCurrent = false;
+      reportError(error);
+      return [];
+    }
+  }
+
   /** Replays the log up to its first damaged line. The next sync downloads the rest again. */
   async function load() {
-    const lines = (await files.readText(fileName))?.split('\n').filter(Boolean) ?? [];
+    const lines = await readLines();
     let loggedRowCount = 0;
     let syncedAt = null;
     for (const line of lines) {
@@ -70,8 +80,20 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
     store.setState({ syncedAt });
   }
 
+  async function fetchNextPage() {
+    try {
+      return await fetchPage(cursor);
+    } catch (error) {
+      if (error.code !== 'invalid_cursor') {
+        throw error;
+      }
+      // The stored cursor is damaged, and would be refused on every retry.
+      return { ...(await fetchPage(undefined)), reset: true };
+    }
+  }
+
   async function pullPage() {
-    const page = await fetchPage(cursor);
+    const page = await fetchNextPage();
     const changes = applyPage(page);
     const hasChanged = changes?.length !== 0;
     if (hasChanged) {

@@ -47,8 +47,8 @@ export function createRetryingTask(task, onError) {
       await task();
       failureCount = 0;
     } catch (error) {
-      onError(error);
       retryTimer = isStopped ? undefined : setTimeout(run, getRetryDelay(failureCount++));
+      onError(error);
     }
   });
 

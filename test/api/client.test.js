@@ -31,3 +31,17 @@ test('a revoked session reports the token that was refused', async () => {
 
   expect(onTokenRejected).toHaveBeenCalledWith('token');
 });
+
+test("a 204 without the server's request id is a lost connection", async () => {
+  await expect(requestWithResponse({ status: 204, headers: {} })).rejects.toThrow(ConnectionError);
+});
+
+test("a 204 with the server's request id succeeds", async () => {
+  await expect(requestWithResponse({ status: 204, headers: { 'x-request-id': '1' }, data: '' })).resolves.toBe('');
+});
+
+test("a refusal's message does not quote the request", async () => {
+  const data = { code: 'invalid_request', message: 'value "+12025550101" is too long' };
+
+  await expect(requestWithResponse({ status: 400, data })).rejects.toThrow(/^The API answered 400 invalid_request$/);
+});

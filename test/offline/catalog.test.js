@@ -78,3 +78,28 @@ test('a page that could not be saved is saved with the next one', async () => {
 
   expect((await openCatalog(files)).catalog.countProducts()).toBe(2);
 });
+
+test('an unreadable file is downloaded again', async () => {
+  const files = createMemoryFiles();
+  await syncPages(files, [{ items: [buildProduct()] }]);
+  const product = buildProduct();
+  jest.spyOn(files, 'readText').mockRejectedValueOnce(new Error('I/O error'));
+
+  await syncPages(files, [{ items: [product] }]);
+
+  expect((await openCatalog(files)).catalog.search('')).toEqual([product]);
+});
+
+test('a cursor that the server refuses starts the download again', async () => {
+  const files = createMemoryFiles();
+  await syncPages(files, [{ items: [buildProduct()] }]);
+  const product = buildProduct();
+  const { catalog, listProducts } = await openCatalog(files);
+  listProducts
+    .mockRejectedValueOnce({ code: 'invalid_cursor' })
+    .mockResolvedValueOnce({ items: [product], cursor: 'end', hasMore: false });
+
+  await catalog.sync();
+
+  expect(catalog.search('')).toEqual([product]);
+});
