@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { createStatusReporter } from './deviceStatus';
 import { openEventSocket } from './eventSocket';
 import { createRetryingTask } from './tasks';
 
@@ -24,8 +25,10 @@ export function startSync({ services, workspace, token }) {
   const syncStock = (storeId) => runTask(`stock/${storeId}`, () => workspace.stockLevels.sync(storeId));
   const syncAllStock = () => workspace.listStockStoreIds().forEach(syncStock);
 
+  const reportStatus = createStatusReporter({ services, workspace });
+
   function syncEverything() {
-    workspace.flush();
+    workspace.flush().then(reportStatus);
     refreshAccount();
     syncCatalog();
     syncAllStock();
@@ -34,6 +37,8 @@ export function startSync({ services, workspace, token }) {
   function handleEvent({ topic, storeId }) {
     if (topic === 'ready') {
       syncEverything();
+    } else if (topic === 'heartbeat') {
+      reportStatus();
     } else if (topic === 'account') {
       refreshAccount();
     } else if (topic === 'catalog') {
@@ -55,10 +60,18 @@ export function startSync({ services, workspace, token }) {
     syncEverything();
   }
 
+  // A new store or permission can release queued work.
+  function handleSessionChange({ me }) {
+    if (me) {
+      workspace.flush();
+      syncAllStock();
+    }
+  }
+
   const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
   const unsubscribers = [
     device.network.subscribe((isConnected) => (isConnected ? resume() : connection.setState({ isOnline: false }))),
-    session.store.subscribe(({ me }) => me && syncAllStock()),
+    session.store.subscribe(handleSessionChange),
   ];
   syncEverything();
 
