@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import './locales';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { iconFont } from './components/Icon';
 import { ToastHost } from './components/ToastHost';
 import { ServicesContext } from './hooks/useServices';
@@ -38,7 +39,11 @@ export function App({ services }) {
         <GestureHandlerRootView style={layout.fill}>
           <SafeAreaProvider>
             <KeyboardProvider>
-              {isReady && <RootNavigator />}
+              {isReady && (
+                <ErrorBoundary onError={reportError}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              )}
               <ToastHost />
             </KeyboardProvider>
           </SafeAreaProvider>

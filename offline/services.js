@@ -32,5 +32,10 @@ export function createServices({ apiUrl, device }) {
   const api = createApi(http);
   const session = createSession({ api, secureStorage: device.secureStorage, reportError });
 
+  // A cashier has no user, and so reports without an id.
+  const identifyUser = ({ me }) => device.crashReporter.setUserId(me?.user?.id ?? '');
+  identifyUser(session.store.getState());
+  session.store.subscribe(identifyUser);
+
   return { apiUrl, api, connection, device, queryClient: createQueryClient(), reportError, session };
 }
