@@ -40,6 +40,7 @@ module.exports = {
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
+    [require.resolve('./plugins/withAsyncStorageSize'), { sizeInMegabytes: 200 }],
     ...firebasePlugins,
   ],
 };
