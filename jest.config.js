@@ -7,6 +7,8 @@ const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
+  // The fault test needs the real server, and has a configuration of its own.
+  testPathIgnorePatterns: ['<rootDir>/test/faults/'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
