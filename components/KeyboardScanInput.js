@@ -39,6 +39,7 @@ export function KeyboardScanInput({ onScan }) {
       aria-hidden
       inputMode="none"
       submitBehavior="submit"
+      blurOnSubmit={false}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
