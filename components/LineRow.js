@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { layout, sizes, spacing, tones } from '../theme';
@@ -9,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { multiplyPrice } from '../utils/pricing';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 /**
  * An editable `{ id, name, unit, qty, price }` line, less an optional `discount` in minor units. onQuantityChange
  * receives its id and the new quantity. With onDiscountPress, a tap on the name passes the id to it.
@@ -16,6 +18,7 @@ import { multiplyPrice } from '../utils/pricing';
 export const LineRow = memo(function LineRow({ line, discount = 0, onQuantityChange, onDiscountPress }) {
   const { t } = useTranslation();
   const { formatMoney, formatUnitPrice } = useFormat();
+  const isNarrowScreen = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const { id, name, unit, qty, price } = line;
   const ProductContainer = onDiscountPress ? Touchable : View;
 
@@ -40,7 +43,7 @@ export const LineRow = memo(function LineRow({ line, discount = 0, onQuantityCha
           </Text>
         )}
       </ProductContainer>
-      <View style={styles.figures}>
+      <View style={isNarrowScreen ? styles.stackedFigures : styles.figures}>
         <Stepper name={name} unit={unit} value={qty} onChange={(nextQty) => onQuantityChange(id, nextQty)} />
         <Text variant="rowTitle" align="right" style={styles.total}>
           {formatMoney(multiplyPrice(qty, price) - discount)}
@@ -51,9 +54,10 @@ export const LineRow = memo(function LineRow({ line, discount = 0, onQuantityCha
 });
 
 const styles = StyleSheet.create({
-  // Large amounts and narrow screens push the figures onto a second line.
+  // Large amounts push the figures onto a second line.
   row: { ...layout.row, flexWrap: 'wrap', paddingVertical: spacing.gap },
   product: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minHeight: sizes.touchTarget, justifyContent: 'center' },
   figures: { ...layout.row, marginLeft: 'auto' },
+  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end', marginLeft: 'auto' },
   total: { minWidth: 56, flexShrink: 0 },
 });

@@ -20,10 +20,8 @@ async function openCheckout(phone, shop) {
 
 /** Types each barcode and Enter, as a Bluetooth scanner does. */
 async function typeScans({ page }, ...barcodes) {
-  for (const barcode of barcodes) {
-    await expect(page.getByTestId('keyboard-scan-input')).toBeFocused();
-    await page.keyboard.type(`${barcode}\n`);
-  }
+  await expect(page.getByTestId('keyboard-scan-input')).toBeFocused();
+  await page.keyboard.type(barcodes.map((barcode) => `${barcode}\n`).join(''));
 }
 
 async function finishSale(phone, buttonLabel = 'Finish sale') {

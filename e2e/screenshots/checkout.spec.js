@@ -1,3 +1,5 @@
+const { readFile } = require('node:fs/promises');
+
 const { SEED, test } = require('../support/fixtures');
 
 test.use({ isSeeded: true });
@@ -62,6 +64,9 @@ test('discounts, parked carts and split payment', async ({ phone, shop }) => {
   await phone.tap('Finish sale');
   await phone.getText('Change given').scrollIntoViewIfNeeded();
   await phone.saveScreenshot('checkout-summary-split');
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Print')]);
+  await phone.page.setContent(await readFile(await download.path(), 'utf8'));
+  await phone.saveScreenshot('checkout-printed-receipt');
 });
 
 test('long names and large amounts', async ({ phone, shop }) => {

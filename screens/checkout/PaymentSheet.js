@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardPartEntry } from './CardPartEntry';
 import { CashEntry } from './CashEntry';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { KeyboardScanInput } from '../../components/KeyboardScanInput';
@@ -50,6 +51,7 @@ export function PaymentSheet({ total, onFinish, onClose }) {
       onPress: () => setCardPartApproval(true),
     },
   };
+  const button = <Button {...buttonsByStep[step]} isBusy={isFinishing} />;
   const methods = Object.entries(ICONS_BY_METHOD).map(([value, icon]) => ({
     value,
     icon,
@@ -65,7 +67,7 @@ export function PaymentSheet({ total, onFinish, onClose }) {
         </Text>
       }
       onClose={onClose}
-      footer={<Button {...buttonsByStep[step]} isBusy={isFinishing} />}
+      footer={isCardPartApproved ? <DoubleTapGuard>{button}</DoubleTapGuard> : button}
     >
       {/* Takes a scanner's keys, so that its Enter presses no button here. */}
       <KeyboardScanInput onScan={() => showFailure(t('checkout.payment.scanIgnored'))} />

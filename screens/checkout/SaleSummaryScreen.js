@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenScanInput } from './ScreenScanInput';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,10 +14,7 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useServices';
-import { layout, tones } from '../../theme';
-
-// "New sale" appears where "Finish sale" was, so it ignores touches for longer than a double tap takes.
-const DOUBLE_TAP_GUARD_MS = 700;
+import { tones } from '../../theme';
 
 export function SaleSummaryScreen({ navigation, route }) {
   const { summary } = route.params;
@@ -25,19 +22,16 @@ export function SaleSummaryScreen({ navigation, route }) {
   const { haptics } = useDevice();
   const { membership } = useAccount();
   const { formatMoney } = useFormat();
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
 
   useEffect(() => {
     haptics.signalSuccess();
-    const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
   }, [haptics]);
 
   const footer = (
-    <View style={layout.stack} pointerEvents={acceptsTouches ? 'auto' : 'none'}>
+    <DoubleTapGuard>
       <SalePrintButtons sale={summary} cashierName={membership.displayName} />
       <Button label={t('checkout.summary.newSale')} onPress={navigation.goBack} />
-    </View>
+    </DoubleTapGuard>
   );
 
   return (

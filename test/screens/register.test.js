@@ -35,6 +35,12 @@ async function finishSale(server) {
   return server.listBodies('POST /sales')[0];
 }
 
+/** Presses a button once its DoubleTapGuard accepts touches. */
+async function pressGuarded(name) {
+  await waitFor(() => expect(screen.getByTestId('double-tap-guard')).toHaveProp('pointerEvents', 'auto'));
+  await press(name);
+}
+
 const findPayButton = (total) => screen.findByRole('button', { name: `Pay ${total}` });
 
 describe('tax', () => {
@@ -208,7 +214,7 @@ describe('payment', () => {
 
     await press('Approved, take the cash');
     await press('€5', 'radio');
-    await press('Finish sale');
+    await pressGuarded('Finish sale');
 
     await screen.findByText('Sale complete');
     expect(screen.getAllByText('€1.10')).not.toHaveLength(0);
@@ -223,7 +229,19 @@ describe('payment', () => {
     expect(screen.getByRole('button', { name: 'Approved, take the cash' })).toBeDisabled();
   });
 
-  test('a second tap in the place of Finish sale leaves the summary open', async () => {
+  test('a second tap on the card approval does not finish the sale', async () => {
+    await openCheckout();
+    await enterCardPart('600');
+    jest.useFakeTimers();
+
+    await press('Approved, take the cash');
+    await press('Finish sale');
+
+    jest.useRealTimers();
+    expect(screen.queryByText('Sale complete')).toBeNull();
+  });
+
+  test('a second tap on Finish sale leaves the summary open', async () => {
     await openCheckout();
     await typeScan(BARCODE);
     await press('Pay €9.90');
@@ -242,10 +260,7 @@ describe('receipt', () => {
     const { device, server } = await openCheckout(accountOverrides);
     await typeScan(BARCODE);
     await finishSale(server);
-    await waitFor(async () => {
-      await press('Print');
-      expect(device.printing.printHtml).toHaveBeenCalled();
-    });
+    await pressGuarded('Print');
     return device.printing.printHtml.mock.calls[0][0].html;
   }
 
