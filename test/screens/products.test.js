@@ -148,6 +148,7 @@ test('a selection is deactivated in one request', async () => {
   await press('Select');
   await press(/Dark chocolate/, 'checkbox');
   await press('Edit');
+  await press('Deactivate');
 
   await press('Deactivate');
 

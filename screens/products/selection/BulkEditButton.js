@@ -7,6 +7,7 @@ import { AmountSheet } from '../../../components/AmountSheet';
 import { Button } from '../../../components/Button';
 import { InputSheet } from '../../../components/InputSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
+import { requestConfirmation } from '../../../hooks/confirmation';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAction } from '../../../hooks/useAction';
 import { useHasTax } from '../../../hooks/useCatalog';
@@ -35,7 +36,18 @@ export function BulkEditButton({ productIds }) {
   const applyChanges = (changes) => confirmAfter(updateProducts(productIds, changes));
   const applyTaxRate = (text) =>
     applyChanges(text === '' ? { usesDefaultTaxRate: true } : { taxRate: parseRate(text) });
-  const [setActive, isSettingActive] = useAction((active) => applyChanges({ active }));
+  const [setActive, isSettingActive] = useAction(async (active) => {
+    const actionName = active ? 'activate' : 'deactivate';
+    const isConfirmed = await requestConfirmation({
+      icon: active ? 'eye-outline' : 'eye-off-outline',
+      title: t(`products.bulk.${actionName}Question`, counts),
+      message: t('products.activeHint'),
+      confirmLabel: t(`products.bulk.${actionName}`),
+    });
+    if (isConfirmed) {
+      await applyChanges({ active });
+    }
+  });
 
   const createSheetAction = (name, icon, tone) => ({
     icon,
