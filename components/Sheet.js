@@ -25,7 +25,11 @@ export function Sheet({ title, accessory, footer, isFullHeight = false, onClose,
       <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.backdrop}>
         <Pressable role="button" aria-label={t('common.close')} onPress={() => onClose()} style={layout.fill} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.gap }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={[styles.container, { paddingTop: insets.top + spacing.gap }]}
+      >
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -61,7 +65,7 @@ export function Sheet({ title, accessory, footer, isFullHeight = false, onClose,
 
 const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
