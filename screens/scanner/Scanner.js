@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,16 +12,19 @@ import { Footer } from '../../components/Footer';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { Overlay } from '../../components/Overlay';
+import { overlayStore } from '../../components/OverlayHost';
 import { Text } from '../../components/Text';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useDevice } from '../../hooks/useServices';
 import { colors, layout, sizes, spacing } from '../../theme';
 import { createScanFilter } from '../../utils/barcode';
 
+const getTopOverlayId = () => [...overlayStore.getState().contentsById.keys()].at(-1);
+
 /**
  * The full-screen scanner, open while it is mounted. It calls onScan for every new barcode until its
- * owner unmounts it. `status` and `action` go above and below manual entry. With `isPaused` it
- * ignores the camera. It hides while another screen is in front, and returns with its own.
+ * owner unmounts it. `status` and `action` go above and below manual entry. With `isPaused`, or
+ * under a sheet, it ignores the camera. It hides while another screen is in front, and returns with its own.
  */
 export function Scanner({ onScan, onClose, isPaused = false, status, action }) {
   const { t } = useTranslation();
@@ -31,10 +34,18 @@ export function Scanner({ onScan, onClose, isPaused = false, status, action }) {
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isNewScan] = useState(createScanFilter);
+  const overlayId = useRef(null);
+
+  // The Overlay below has just opened, so it is the top one.
+  useEffect(() => {
+    overlayId.current = getTopOverlayId();
+  }, [isFocused]);
 
   function handleFrame(frame) {
+    // A scan under a quantity sheet would change the line that the typed quantity applies to.
+    const isCovered = getTopOverlayId() !== overlayId.current;
     // The filter also sees paused frames, so a barcode that stayed in view does not count again.
-    if (isNewScan(frame, Date.now()) && !isPaused) {
+    if (isNewScan(frame, Date.now()) && !isPaused && !isCovered) {
       haptics.signalSelection();
       onScan(frame.data);
     }
