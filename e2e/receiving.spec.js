@@ -119,6 +119,17 @@ test('a document number that was already received is flagged', async ({ phone, s
   await phone.expectText('This supplier document was already received as receipt #1.');
 });
 
+test('a posted receipt opens the shelf labels of its products', async ({ phone, shop }) => {
+  await openReceiving(phone, shop);
+  await startReceipt(phone, 'Paper Co');
+  await scanIntoDraft(phone, BARCODE, BARCODE);
+  await postReceipt(phone);
+
+  await phone.tap('Print shelf labels');
+
+  await phone.expectText(/2 labels/);
+});
+
 test('a reversed receipt is corrected in a new draft', async ({ phone, shop }) => {
   await openReceiving(phone, shop);
   await startReceipt(phone, 'Paper Co');

@@ -36,6 +36,7 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
   const followUpListeners = new Set();
   let sendTimer = null;
   let lastSendError;
+  // After stop, a late response writes nothing: the next workspace may have loaded and extended the same record.
   let isStopped = false;
 
   /** Reports whether the current session may see and send draft. Other drafts wait for a colleague. */
@@ -60,7 +61,8 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
   /** Keeps a fetched document. It is ignored while operations are queued, because it may already contain them. */
   function receiveDocument(kind, document) {
     const draft = getDraft(document.id);
-    if (!draft || (draft.operations.length === 0 && !isOlder(document, draft.serverDocument))) {
+    const isCurrent = !draft || (draft.operations.length === 0 && !isOlder(document, draft.serverDocument));
+    if (isCurrent && !isStopped) {
       setServerDocument(kind, document, []);
     }
   }
@@ -92,7 +94,7 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
         throw error;
       }
       // An edit made during the request may have corrected the cause, and gets its own attempt.
-      if (getDraft(id).operations === draft.operations) {
+      if (getDraft(id).operations === draft.operations && !isStopped) {
         const { status, code, message, details } = error;
         await records.update(id, { refusal: { status, code, message, details } });
       }
@@ -101,7 +103,6 @@ export function createDrafts({ api, organizationId, getAccount, getProduct, quer
     if (document.storeId !== storeId) {
       throw new ConnectionError(`The response does not confirm the operations of draft ${id}`);
     }
-    // The next workspace may already have loaded and extended this record.
     if (isStopped) {
       return;
     }

@@ -13,12 +13,21 @@ test('receiving', async ({ phone, server }) => {
   await phone.expectNoText('–');
   await phone.openFromMore('Receiving');
   await phone.saveScreenshot('receiving-list');
+  await phone.page
+    .getByRole('button', { name: /Northgate/ })
+    .first()
+    .click();
+  await phone.expectText('All changes synced');
+  await phone.page.mouse.move(160, 300);
+  await phone.page.mouse.wheel(0, 600);
+  await phone.saveScreenshot('receiving-editor-scrolled');
+  await phone.tap('Back');
   await phone.tap('New receipt');
   await phone.saveScreenshot('receiving-new');
   await phone.tap('Back');
   await startReceipt(phone, 'Valley Dairy', 'VD-90871');
   await phone.saveScreenshot('receiving-editor-empty');
-  await phone.fill('Add by name or barcode', 'milk');
+  await phone.fill('Add by name or code', 'milk');
   await phone.saveScreenshot('receiving-search');
   await phone.tap('Clear');
   await phone.tap('Scan barcode');
@@ -78,6 +87,8 @@ test('receiving offline, with long names and large amounts', async ({ phone, sho
   await phone.tap(/^Remove from receipt/);
   await phone.tap(/could not be synced/);
   await phone.saveScreenshot('receiving-refusal');
+  await phone.tap(/^Undo/);
+  await phone.expectText('Undo the changes that did not sync?');
   await phone.tap(/^Undo/);
   await phone.saveScreenshot('receiving-discarded');
 });

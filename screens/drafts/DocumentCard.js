@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusPill } from './StatusPill';
-import { useStoreName } from './useStoreName';
+import { useDocumentStore } from './useDocumentStore';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
@@ -14,7 +14,7 @@ import { colors, layout, spacing } from '../../theme';
 export function DocumentCard({ row, title, detail, amount, onPress }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const storeName = useStoreName(row.storeId);
+  const store = useDocumentStore(row);
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -40,10 +40,10 @@ export function DocumentCard({ row, title, detail, amount, onPress }) {
       <View style={layout.row}>
         <Icon name="location-outline" size={16} color={colors.textSecondary} />
         <Text variant="label" numberOfLines={1} style={layout.fill}>
-          {storeName}
+          {store?.name}
         </Text>
         <Text variant="caption" isSecondary>
-          {formatDateTime(row.postedAt ?? row.createdAt)}
+          {formatDateTime(row.postedAt ?? row.createdAt, store?.timeZone)}
         </Text>
       </View>
     </Card>

@@ -119,7 +119,6 @@ export function DraftEditor(props) {
         <Scanner
           onScan={entry.addBarcode}
           onClose={entry.stopScanning}
-          isPaused={Boolean(entry.productToMeasure)}
           status={
             <>
               <DraftBanner draft={draft} />

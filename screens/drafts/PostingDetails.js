@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDocumentStore } from './useDocumentStore';
 import { Divider } from '../../components/Divider';
 import { FigureRow } from '../../components/FigureRow';
 import { useFormat } from '../../hooks/useFormat';
@@ -8,11 +9,12 @@ import { useFormat } from '../../hooks/useFormat';
 export function PostingDetails({ document }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const store = useDocumentStore(document);
   return (
     <>
       <Divider />
       <FigureRow label={t('drafts.startedBy')} value={document.createdByName || t('common.formerMember')} />
-      <FigureRow label={t('drafts.postedAt')} value={formatDateTime(document.postedAt)} />
+      <FigureRow label={t('drafts.postedAt')} value={formatDateTime(document.postedAt, store?.timeZone)} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { requestConfirmation } from '../../hooks/confirmation';
 import { useDraftActions } from '../../hooks/useDraft';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 
@@ -12,20 +13,31 @@ export function RefusalSheet({ draft, onClose }) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { retry, dropOperations } = useDraftActions(draft);
+  const undoLabel = t('drafts.refused.undo', { count: draft.operations.length });
 
-  function closeAndRun(action) {
+  function sendAgain() {
     onClose();
-    action();
+    retry();
+  }
+
+  async function undoEdits() {
+    onClose();
+    const isConfirmed = await requestConfirmation({
+      icon: 'arrow-undo-outline',
+      title: t('drafts.refused.undoTitle'),
+      message: t('drafts.refused.undoMessage'),
+      confirmLabel: undoLabel,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dropOperations();
+    }
   }
 
   const footer = (
     <>
-      <Button label={t('common.retry')} onPress={() => closeAndRun(retry)} />
-      <Button
-        label={t('drafts.refused.undo', { count: draft.operations.length })}
-        variant="dangerLink"
-        onPress={() => closeAndRun(dropOperations)}
-      />
+      <Button label={t('common.retry')} onPress={sendAgain} />
+      <Button label={undoLabel} variant="dangerLink" onPress={undoEdits} />
     </>
   );
 

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { StatusPill } from './StatusPill';
-import { useStoreName } from './useStoreName';
+import { useDocumentStore } from './useDocumentStore';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { layout, spacing } from '../../theme';
 
 /** The card at the top of a receipt or count. `detail` precedes the store's name. */
 export function SummaryCard({ document, title, detail, children }) {
-  const storeName = useStoreName(document.storeId);
+  const store = useDocumentStore(document);
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
@@ -17,7 +17,7 @@ export function SummaryCard({ document, title, detail, children }) {
             {title}
           </Text>
           <Text variant="caption" isSecondary numberOfLines={2}>
-            {[detail, storeName].filter(Boolean).join(' · ')}
+            {[detail, store?.name].filter(Boolean).join(' · ')}
           </Text>
         </View>
         <StatusPill status={document.status} />

@@ -1,5 +1,6 @@
 import { useAccount } from '../../hooks/useAccount';
 
-export function useStoreName(storeId) {
-  return useAccount().stores.find(({ id }) => id === storeId)?.name;
+/** Returns the store of a receipt or count, or undefined when the user has just lost access to it. */
+export function useDocumentStore({ storeId }) {
+  return useAccount().stores.find(({ id }) => id === storeId);
 }
