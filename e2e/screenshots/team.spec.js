@@ -69,7 +69,8 @@ test('stores and phones', async ({ phone, shop }) => {
   await phone.saveScreenshot('team-stores');
   await phone.tap(/^Currency/);
   await phone.saveScreenshot('team-stores-currency');
-  await phone.getControl('Close').click({ position: { x: 10, y: 10 } });
+  await phone.restart();
+  await phone.openFromMore('Stores');
   await phone.tap('Replace the code of Main Street');
   await phone.saveScreenshot('team-stores-replace-code');
   await phone.tap('Cancel');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
+import { IconTile } from '../../components/IconTile';
 import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { useAccount } from '../../hooks/useAccount';
@@ -25,7 +26,9 @@ export function MemberRow({ member, onPress }) {
 
   return (
     <Row
-      leading={<Avatar name={name} size={44} isRound />}
+      leading={
+        member.displayName ? <Avatar name={name} size={44} isRound /> : <IconTile icon="person-outline" isRound />
+      }
       title={name}
       subtitle={[t(`roles.${member.role}`), describeStores()].filter(Boolean).join(' · ')}
       trailing={

@@ -20,7 +20,7 @@ export function PinField({ form, member }) {
       selectTextOnFocus
       trailing={
         <IconButton
-          icon="dice-outline"
+          icon="shuffle-outline"
           variant="plain"
           label={t('team.editor.suggestPin')}
           onPress={() => form.setFieldValue('pin', generatePin())}

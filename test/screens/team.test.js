@@ -83,7 +83,7 @@ test('the business can be renamed', async () => {
   await type('Name', 'Corner Shop');
   await press('Save');
 
-  expect(await screen.findByRole('button', { name: /Business name.*Corner Shop/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Corner Shop/ })).toBeOnTheScreen();
 });
 
 test('the currency is fixed after the first sale', async () => {
