@@ -18,8 +18,16 @@ async function findFile(name) {
   return (await (await openDirectory()).getFileHandle(name)).getFile();
 }
 
+// The phone's file operations never overlap. Here, a file with an open write cannot be removed.
+let lastOperation = Promise.resolve();
+
+function runExclusively(operation) {
+  lastOperation = lastOperation.then(operation, operation);
+  return lastOperation;
+}
+
 export const files = {
-  listNames,
+  listNames: () => runExclusively(listNames),
   readText: async (name) => (await findFile(name))?.text() ?? null,
 
   async getUri(name) {
@@ -27,8 +35,8 @@ export const files = {
     return file && URL.createObjectURL(file);
   },
 
-  writeBytes: (name, bytes) => write(name, bytes, false),
-  writeText: (name, text) => write(name, text, false),
-  appendText: (name, text) => write(name, text, true),
-  remove: async (name) => (await openDirectory()).removeEntry(name),
+  writeBytes: (name, bytes) => runExclusively(() => write(name, bytes, false)),
+  writeText: (name, text) => runExclusively(() => write(name, text, false)),
+  appendText: (name, text) => runExclusively(() => write(name, text, true)),
+  remove: (name) => runExclusively(async () => (await openDirectory()).removeEntry(name)),
 };
