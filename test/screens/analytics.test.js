@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, listDates, toLocalDate } from '../../utils/dates';
 import { buildAccount, buildProduct, STORE } from '../support/builders';
@@ -53,7 +53,11 @@ async function openAnalytics(overrides, { routes, ...options } = {}) {
   return app;
 }
 
-const getLastParams = (server, route) => server.requests.findLast((request) => request.route === route).params;
+/** Waits until the screen has loaded, and returns the params of the last request to route. */
+async function waitForParams(server, route) {
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  return server.requests.findLast((request) => request.route === route).params;
+}
 
 async function pickStartDate(device, date) {
   await press('Choose dates');
@@ -64,7 +68,10 @@ async function pickStartDate(device, date) {
 test('the default range is the last 7 store days', async () => {
   const { server } = await openAnalytics();
 
-  expect(getLastParams(server, 'GET /analytics')).toMatchObject({ from: addDays(getToday(), -6), to: getToday() });
+  expect(await waitForParams(server, 'GET /analytics')).toMatchObject({
+    from: addDays(getToday(), -6),
+    to: getToday(),
+  });
 });
 
 test('a custom range is requested', async () => {
@@ -74,7 +81,7 @@ test('a custom range is requested', async () => {
   await pickStartDate(device, from);
   await press('Use these dates');
 
-  expect(getLastParams(server, 'GET /analytics')).toMatchObject({ from, to: getToday() });
+  expect(await waitForParams(server, 'GET /analytics')).toMatchObject({ from, to: getToday() });
 });
 
 test('a range above three years cannot be applied', async () => {
@@ -92,7 +99,7 @@ test('choosing a store narrows the report', async () => {
   await press('All stores');
   await press(/Riverside/, 'radio');
 
-  expect(getLastParams(server, 'GET /analytics').storeId).toBe('store-2');
+  expect(await waitForParams(server, 'GET /analytics')).toMatchObject({ storeId: 'store-2' });
 });
 
 test('days without sales have bars', async () => {
@@ -160,7 +167,7 @@ test("a cashier's marked sales open in the history", async () => {
 
   await press(/2 sales to check/);
 
-  expect(getLastParams(server, 'GET /sales')).toMatchObject({
+  expect(await waitForParams(server, 'GET /sales')).toMatchObject({
     from: addDays(getToday(), -6),
     isMarked: true,
     cashierMembershipId: 'cashier-1',
@@ -172,7 +179,7 @@ test('a period without activity offers a longer one', async () => {
 
   await press('Show 30 days');
 
-  expect(getLastParams(server, 'GET /analytics').from).toBe(addDays(getToday(), -29));
+  expect(await waitForParams(server, 'GET /analytics')).toMatchObject({ from: addDays(getToday(), -29) });
 });
 
 test('offline, Analytics needs a connection', async () => {
@@ -220,7 +227,9 @@ describe('the product report', () => {
 
     await press(/Cheese/);
 
-    expect(getLastParams(server, 'GET /analytics/products/cheese').from).toBe(addDays(getToday(), -29));
+    expect(await waitForParams(server, 'GET /analytics/products/cheese')).toMatchObject({
+      from: addDays(getToday(), -29),
+    });
   });
 
   test('needs a connection', async () => {
