@@ -28,6 +28,11 @@ const STYLES = `
 `;
 const MAX_LARGE_PRICE_LENGTH = 13;
 
+/** Reports whether a formatted price needs the smaller type to fit a label. */
+export function isLongPrice(price) {
+  return price.length > MAX_LARGE_PRICE_LENGTH;
+}
+
 /** Returns the `{ name, price, barcode }` texts of a product's label. An EAN or UPC is preferred: every scanner reads it. */
 export function toLabel({ name, barcodes, salePrice, unit, asksPrice }, formatUnitPrice) {
   return {
@@ -43,7 +48,7 @@ function renderBarcode(barcode) {
 }
 
 function renderLabel({ name, price, barcode }) {
-  const priceClass = price.length > MAX_LARGE_PRICE_LENGTH ? 'long' : '';
+  const priceClass = isLongPrice(price) ? 'long' : '';
   return `<article><h1>${escapeHtml(name)}</h1><p class="${priceClass}">${escapeHtml(price)}</p>${barcode ? renderBarcode(barcode) : ''}</article>`;
 }
 

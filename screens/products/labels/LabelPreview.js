@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../components/Text';
 import { colors, radii, spacing } from '../../../theme';
 import { drawBarcode } from '../../../utils/barcodeDrawing';
+import { isLongPrice } from '../../../utils/labels';
 
 /** Shows a label of toLabel about as it will be printed. */
 export function LabelPreview({ label: { name, price, barcode } }) {
@@ -14,7 +15,7 @@ export function LabelPreview({ label: { name, price, barcode } }) {
         <Text variant="chip" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="title" align="right" fitsOneLine>
+        <Text variant={isLongPrice(price) ? 'subheading' : 'title'} align="right" fitsOneLine>
           {price}
         </Text>
         {drawing && (
