@@ -274,3 +274,11 @@ describe('receipt', () => {
     expect(await printReceipt({ stores: [{ ...STORE, code: 'K7M4QX' }] })).not.toContain('K7M4QX');
   });
 });
+
+test.each(['Change cashier', 'Find a sale', 'Sync'])("a cashier's menu offers %s", async (name) => {
+  await openCheckout();
+
+  await press('More actions');
+
+  expect(screen.getByRole('button', { name: new RegExp(name) })).toBeOnTheScreen();
+});
