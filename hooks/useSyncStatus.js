@@ -21,7 +21,7 @@ export function useVisibleOutbox() {
 
 /**
  * Counts what the server has not confirmed. `pendingCount` and `failedCount` are sales only;
- * `otherFailedCount` covers shift records, drafts and damaged records.
+ * `otherFailedCount` covers shift records, drafts and damaged records, and `hasUnsyncedWork` everything.
  */
 export function useSyncStatus() {
   const { items, damagedRecords, isDelayed } = useVisibleOutbox();
@@ -33,6 +33,7 @@ export function useSyncStatus() {
     pendingCount: items.filter(isSale).length - failedCount,
     failedCount,
     otherFailedCount: failedItems.length - failedCount + damagedRecords.length + refusedDraftCount,
+    hasUnsyncedWork: items.length + damagedRecords.length + unsyncedDrafts.length > 0,
     isDelayed,
   };
 }
