@@ -18,7 +18,7 @@ export function DeleteAccountScreen() {
   const { memberships } = useAccount();
   const deleteAccount = useAccountDeletion();
   const { showSuccess } = useToast();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { hasUnsyncedWork } = useSyncStatus();
   const ownedMemberships = memberships.filter(({ role }) => role === 'owner');
   const isOwner = ownedMemberships.length > 0;
   const word = t('settings.deletion.word');
@@ -59,7 +59,7 @@ export function DeleteAccountScreen() {
         title={t('settings.deletion.heading')}
         message={t(isOwner ? 'settings.deletion.ownerMessage' : 'settings.deletion.message')}
       />
-      {!isOwner && pendingCount + failedCount > 0 && <Banner message={t('settings.deletion.unsynced')} />}
+      {!isOwner && hasUnsyncedWork && <Banner message={t('settings.deletion.unsynced')} />}
       {isOwner && <OwnedBusinesses memberships={ownedMemberships} {...form.bindChoice('deletedMembershipIds')} />}
       <FormField
         form={form}

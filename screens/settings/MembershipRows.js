@@ -16,7 +16,7 @@ export function MembershipRows() {
   const { t } = useTranslation();
   const { membership, memberships, organization } = useAccount();
   const { selectMembership } = useMemberships();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { hasUnsyncedWork } = useSyncStatus();
   const { showSuccess } = useToast();
   const isCurrent = ({ id }) => id === membership?.id;
 
@@ -27,7 +27,7 @@ export function MembershipRows() {
       message: t('settings.businesses.unsynced', { name: organization.name }),
       confirmLabel: t('settings.businesses.switch'),
     };
-    if (pendingCount + failedCount === 0 || (await requestConfirmation(confirmation))) {
+    if (!hasUnsyncedWork || (await requestConfirmation(confirmation))) {
       await selectMembership(id);
       showSuccess(t('settings.businesses.switched', { name }));
     }

@@ -16,9 +16,8 @@ export function CurrencySheet({ onClose }) {
   const { currency } = useAccount().organization;
   const { changeCurrency } = useStoreActions();
   const { showSuccess } = useToast();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const { hasUnsyncedWork } = useSyncStatus();
   // A queued sale carries no currency, so the server would read its amounts in the new one.
-  const hasUnsyncedWork = pendingCount + failedCount > 0;
 
   const form = useForm({
     initialValues: { currency },
