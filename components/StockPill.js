@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from './Pill';
 import { useFormat } from '../hooks/useFormat';
@@ -18,5 +19,14 @@ export function StockPill({ product, storeId }) {
   }
   const status = getStockStatus(product, quantity);
   const label = t(`common.stockStatus.${status}`, { quantity: formatQuantity(quantity, product.unit) });
-  return <Pill label={label} tone={TONES_BY_STATUS[status]} />;
+  return (
+    <View style={styles.frame}>
+      <Pill label={label} tone={TONES_BY_STATUS[status]} numberOfLines={2} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  // A large quantity wraps, so that it leaves room for the row's title.
+  frame: { flexDirection: 'row', maxWidth: '42%' },
+});

@@ -29,6 +29,15 @@ test('stock and history', async ({ phone }) => {
   await phone.saveScreenshot('stock-offline');
 });
 
+test("a product's stock", async ({ phone }) => {
+  await phone.signIn(SEED.ownerPhone);
+  await phone.tap('Products', 'tab');
+  await phone.fill('Name or barcode', 'Mate soda');
+  await phone.tap(/Mate soda/);
+  await phone.getControl('Adjust').scrollIntoViewIfNeeded();
+  await phone.saveScreenshot('stock-product');
+});
+
 test('transfer', async ({ phone }) => {
   await phone.signIn(SEED.ownerPhone);
   await phone.openFromMore('Transfer stock');
@@ -65,6 +74,7 @@ test('sample history', async ({ phone }) => {
   await phone.signIn(createPhoneNumber());
   await phone.openFromMore('Stock');
   await phone.tap(/Bananas/);
+  await phone.expectText('42.5 kg left');
   await phone.saveScreenshot('stock-sample-history');
 });
 

@@ -40,8 +40,7 @@ export function MovementRow({ movement, unit, timeZone }) {
 
   const isIncrease = qtyDelta > 0;
   const details = [
-    formatDateTime(occurredAt, timeZone),
-    memberName || t('common.formerMember'),
+    `${formatDateTime(occurredAt, timeZone)} · ${memberName || t('common.formerMember')}`,
     kind === 'count_offset' ? t('stock.history.countOffsetNote') : note,
   ];
 

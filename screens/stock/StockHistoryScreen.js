@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { MissingProductScreen } from './MissingProductScreen';
 import { MovementRow } from './MovementRow';
@@ -64,6 +65,7 @@ export function StockHistoryScreen({ navigation, route }) {
               label={name}
               isSelected={id === store.id}
               onPress={() => navigation.setParams({ storeId: id })}
+              style={styles.chip}
             />
           ))}
         </ChipRow>
@@ -82,3 +84,7 @@ export function StockHistoryScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 180 },
+});

@@ -14,7 +14,8 @@ export const TransferLineRow = memo(function TransferLineRow({ line, storeId, on
   const { product, qty } = line;
   const available = useStockQuantity(storeId, product.id);
   const exceedsStock = available !== null && qty > available;
-  const subtitleKey = exceedsStock ? 'stock.transfer.exceedsStock' : 'stock.available';
+  const shortageKey = available > 0 ? 'stock.transfer.exceedsStock' : 'stock.transfer.noStock';
+  const subtitleKey = exceedsStock ? shortageKey : 'stock.available';
 
   return (
     <Row

@@ -45,7 +45,7 @@ test('a row shows the days of stock left', async () => {
 test('choosing a supplier shows only its products', async () => {
   await openReorder();
 
-  await press('Wholesale Fruit · 1', 'radio');
+  await press(/Wholesale Fruit/);
 
   expect(screen.getByText('Bananas')).toBeOnTheScreen();
   expect(screen.queryByText('Milk')).toBeNull();
@@ -91,6 +91,19 @@ test('the whole list is shared as an export', async () => {
   await waitFor(() =>
     expect(device.sharing.shareBytes).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'reorder.xlsx' })),
   );
+});
+
+test('edited quantities outlast a look at another store', async () => {
+  await openReorder();
+  await editMilkQuantity('48');
+
+  await press('Main Street');
+  await press(/Riverside/, 'radio');
+  await screen.findByRole('button', { name: 'Quantity of Milk: 34' });
+  await press('Riverside');
+  await press(/Main Street/, 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Quantity of Milk: 48' })).toBeOnTheScreen();
 });
 
 test('leaving with edited quantities asks first', async () => {
