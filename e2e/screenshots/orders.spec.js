@@ -23,6 +23,7 @@ test('orders', async ({ phone }) => {
   await phone.tap('New order');
   await phone.tap('Place order');
   await phone.saveScreenshot('orders-editor-errors');
+  await phone.expectNoText('Check the marked fields');
   await phone.fill('Customer name', 'Café Lumen');
   await phone.tap('Add product');
   await phone.fill('Name or barcode', 'ban');
