@@ -1871,6 +1871,13 @@ components:
       type: string
       description: Why the owner should look at a sale.
       enum: [ price_differs, tax_differs, discount_not_allowed, unknown_product ]
+    SentCurrencyExponent:
+      type: integer
+      minimum: 0
+      maximum: 4
+      description: >-
+        The exponent of the request's amounts. When the currency was corrected after a phone queued
+        the request, the amounts are stored converted. Defaults to the organization's exponent.
     SaleLineInput:
       type: object
       required: [ qty, price ]
@@ -1919,6 +1926,7 @@ components:
           type: string
           format: uuid
           description: The seller. Defaults to the caller.
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     SaleLine:
       type: object
       required: [ lineNumber, name, unit, qty, price, discount, taxRate, tax, total, refundedQty ]
@@ -2079,6 +2087,7 @@ components:
         deviceId: { type: string, format: uuid }
         openingCash: { $ref: '#/components/schemas/Amount' }
         openedAt: { type: string, format: date-time }
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
         membershipId: { type: string, format: uuid, description: Defaults to the caller. }
     CashDirection: { type: string, enum: [ in, out ] }
     CashMovement:
@@ -2090,6 +2099,7 @@ components:
         amount: { $ref: '#/components/schemas/Amount' }
         note: { type: string, maxLength: 200 }
         occurredAt: { type: string, format: date-time }
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
         membershipId: { type: string, format: uuid, description: Defaults to the caller. }
     ShiftClosing:
       type: object
@@ -2097,6 +2107,7 @@ components:
       properties:
         countedCash: { $ref: '#/components/schemas/Amount' }
         closedAt: { type: string, format: date-time }
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
         membershipId: { type: string, format: uuid, description: Defaults to the caller. }
     Shift:
       type: object

@@ -21,7 +21,7 @@ import (
 
 // buildSale checks the arithmetic of input from the prices that it carries. The customer has
 // already paid, so a product or setting that has changed since marks the sale and never refuses it.
-func buildSale(db *gorm.DB, principal access.Principal, input schema.SaleInput, now time.Time) (sale, error) {
+func buildSale(db *gorm.DB, principal access.Principal, input schema.SaleInput, rescaling store.Rescaling, now time.Time) (sale, error) {
 	saleStore, err := principal.RequireStore(input.StoreID)
 	if err != nil {
 		return sale{}, err
@@ -65,6 +65,9 @@ func buildSale(db *gorm.DB, principal access.Principal, input schema.SaleInput, 
 		return sale{}, apperror.Invalid("total_mismatch", "total is %d, but the lines add up to %d", input.Total, result.Total)
 	}
 	if err := result.setPayment(input); err != nil {
+		return sale{}, err
+	}
+	if err := result.convertAmounts(rescaling); err != nil {
 		return sale{}, err
 	}
 	result.Marks, err = listMarks(db, principal, result, productsByID)

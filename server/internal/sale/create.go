@@ -13,6 +13,7 @@ import (
 	"tillory/server/internal/event"
 	"tillory/server/internal/schema"
 	"tillory/server/internal/stock"
+	"tillory/server/internal/store"
 )
 
 // CreateSale stores a paid sale and deducts its stock, once for each id. A retry returns
@@ -21,11 +22,15 @@ import (
 // discount_too_large, unknown_product, unknown_cashier, id_conflict.
 func (s *Service) CreateSale(ctx context.Context, principal access.Principal, input schema.SaleInput) (result schema.Sale, isCreated bool, err error) {
 	db := s.db.WithContext(ctx)
-	sold, err := buildSale(db, principal, input, s.now())
-	if err != nil {
-		return schema.Sale{}, false, err
-	}
-	err = db.Transaction(func(tx *gorm.DB) (err error) {
+	var sold sale
+	err = db.Transaction(func(tx *gorm.DB) error {
+		rescaling, err := store.LockRescaling(tx, principal.OrganizationID, input.CurrencyExponent)
+		if err != nil {
+			return err
+		}
+		if sold, err = buildSale(tx, principal, input, rescaling, s.now()); err != nil {
+			return err
+		}
 		isCreated, err = insertSale(tx, sold)
 		return err
 	})
@@ -50,7 +55,7 @@ func (s *Service) CreateSale(ctx context.Context, principal access.Principal, in
 // CreateOrderSale stores the payment for an order and deducts its stock, inside tx, which holds
 // the order's row lock. Its error codes are those of CreateSale; any stored id is an id_conflict.
 func CreateOrderSale(tx *gorm.DB, principal access.Principal, orderID uuid.UUID, input schema.SaleInput, now time.Time) error {
-	sold, err := buildSale(tx, principal, input, now)
+	sold, err := buildSale(tx, principal, input, store.Rescaling{}, now)
 	if err != nil {
 		return err
 	}

@@ -13,6 +13,7 @@ import (
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/database"
 	"tillory/server/internal/event"
+	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 	"tillory/server/internal/store"
 )
@@ -63,29 +64,27 @@ func (s *Service) OpenShift(ctx context.Context, principal access.Principal, id 
 		OpenedBy:       resolveMembershipID(principal, input.MembershipID),
 		OpenedAt:       openedAt,
 		LocalDate:      database.Date(localDate),
-		OpeningCash:    input.OpeningCash,
 	}
-	db := s.db.WithContext(ctx)
-	if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&opened).Error; err != nil {
-		return translateUnknownMember(err, "shifts_opened_by_fkey", opened.OpenedBy)
-	}
-
-	stored, err := loadShift(db, principal, id)
-	if err != nil {
-		return err
-	}
-	if stored.StoreID != opened.StoreID || stored.DeviceID != opened.DeviceID || stored.OpeningCash != opened.OpeningCash {
-		return apperror.Conflict("id_conflict", "shift %s is stored with other content", id)
-	}
-	s.events.PublishToStore(stored.OrganizationID, stored.StoreID, event.TopicSales)
-	return nil
+	return s.writeCash(ctx, opened, input.OpeningCash, input.CurrencyExponent, func(tx *gorm.DB, openingCash int64) error {
+		opened.OpeningCash = openingCash
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&opened).Error; err != nil {
+			return translateUnknownMember(err, "shifts_opened_by_fkey", opened.OpenedBy)
+		}
+		stored, err := loadShift(tx, principal, id)
+		if err != nil {
+			return err
+		}
+		if stored.StoreID != opened.StoreID || stored.DeviceID != opened.DeviceID || stored.OpeningCash != opened.OpeningCash {
+			return apperror.Conflict("id_conflict", "shift %s is stored with other content", id)
+		}
+		return nil
+	})
 }
 
 // CreateCashMovement records cash put in or taken out, once for each id, also when it arrives
 // after the shift's closing. It needs sell. Error codes: not_found, invalid_amount, unknown_cashier, id_conflict.
 func (s *Service) CreateCashMovement(ctx context.Context, principal access.Principal, shiftID uuid.UUID, input schema.CashMovement) error {
-	db := s.db.WithContext(ctx)
-	parent, err := loadShift(db, principal, shiftID)
+	parent, err := loadShift(s.db.WithContext(ctx), principal, shiftID)
 	if err != nil {
 		return err
 	}
@@ -97,52 +96,74 @@ func (s *Service) CreateCashMovement(ctx context.Context, principal access.Princ
 		ID:             input.ID,
 		ShiftID:        shiftID,
 		Direction:      input.Direction,
-		Amount:         input.Amount,
 		Note:           strings.TrimSpace(input.Note),
 		MembershipID:   resolveMembershipID(principal, input.MembershipID),
 		OccurredAt:     clampToShift(input.OccurredAt, parent, s.now()),
 	}
-	if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&movement).Error; err != nil {
-		return translateUnknownMember(err, "cash_movements_membership_fkey", movement.MembershipID)
-	}
-
-	var stored cashMovement
-	if err := db.Take(&stored, "organization_id = ? AND id = ?", principal.OrganizationID, input.ID).Error; err != nil {
-		return err
-	}
-	if stored.ShiftID != shiftID || stored.Direction != input.Direction || stored.Amount != input.Amount {
-		return apperror.Conflict("id_conflict", "cash movement %s is stored with other content", input.ID)
-	}
-	s.events.PublishToStore(parent.OrganizationID, parent.StoreID, event.TopicSales)
-	return nil
+	return s.writeCash(ctx, parent, input.Amount, input.CurrencyExponent, func(tx *gorm.DB, amount int64) error {
+		// A converted amount must stay positive, as in RescaleCash.
+		movement.Amount = max(amount, 1)
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&movement).Error; err != nil {
+			return translateUnknownMember(err, "cash_movements_membership_fkey", movement.MembershipID)
+		}
+		var stored cashMovement
+		if err := tx.Take(&stored, "organization_id = ? AND id = ?", principal.OrganizationID, input.ID).Error; err != nil {
+			return err
+		}
+		if stored.ShiftID != shiftID || stored.Direction != movement.Direction || stored.Amount != movement.Amount {
+			return apperror.Conflict("id_conflict", "cash movement %s is stored with other content", input.ID)
+		}
+		return nil
+	})
 }
 
 // CloseShift records the closing count. Repeating the same count succeeds and changes nothing.
 // It needs sell. Error codes: not_found, unknown_cashier, shift_already_closed.
 func (s *Service) CloseShift(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.ShiftClosing) error {
-	db := s.db.WithContext(ctx)
-	stored, err := loadShift(db, principal, id)
+	stored, err := loadShift(s.db.WithContext(ctx), principal, id)
 	if err != nil {
 		return err
 	}
 	closedBy := resolveMembershipID(principal, input.MembershipID)
-	closing := db.Exec(`
-		UPDATE shifts SET closed_by = coalesce(closed_by, @closedBy), closed_at = coalesce(closed_at, @closedAt), counted_cash = @countedCash
-		WHERE organization_id = @organizationID AND id = @id AND (closed_at IS NULL OR counted_cash = @countedCash)`,
-		database.Args{
-			"organizationID": principal.OrganizationID,
-			"id":             id,
-			"closedBy":       closedBy,
-			"closedAt":       clampToShift(input.ClosedAt, stored, s.now()),
-			"countedCash":    input.CountedCash,
-		})
-	if closing.Error != nil {
-		return translateUnknownMember(closing.Error, "shifts_closed_by_fkey", closedBy)
+	return s.writeCash(ctx, stored, input.CountedCash, input.CurrencyExponent, func(tx *gorm.DB, countedCash int64) error {
+		closing := tx.Exec(`
+			UPDATE shifts SET closed_by = coalesce(closed_by, @closedBy), closed_at = coalesce(closed_at, @closedAt), counted_cash = @countedCash
+			WHERE organization_id = @organizationID AND id = @id AND (closed_at IS NULL OR counted_cash = @countedCash)`,
+			database.Args{
+				"organizationID": principal.OrganizationID,
+				"id":             id,
+				"closedBy":       closedBy,
+				"closedAt":       clampToShift(input.ClosedAt, stored, s.now()),
+				"countedCash":    countedCash,
+			})
+		if closing.Error != nil {
+			return translateUnknownMember(closing.Error, "shifts_closed_by_fkey", closedBy)
+		}
+		if closing.RowsAffected == 0 {
+			return apperror.Conflict("shift_already_closed", "shift %s is closed with a countedCash other than %d", id, countedCash)
+		}
+		return nil
+	})
+}
+
+// writeCash runs write in a transaction, with sentAmount converted from sentExponent to the
+// organization's currency, and then publishes the change of target. Error code: amount_too_large.
+func (s *Service) writeCash(ctx context.Context, target shift, sentAmount int64, sentExponent *int, write func(tx *gorm.DB, amount int64) error) error {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		rescaling, err := store.LockRescaling(tx, target.OrganizationID, sentExponent)
+		if err != nil {
+			return err
+		}
+		amount := rescaling.ConvertAmount(sentAmount)
+		if err := money.CheckAmount(amount); err != nil {
+			return err
+		}
+		return write(tx, amount)
+	})
+	if err != nil {
+		return err
 	}
-	if closing.RowsAffected == 0 {
-		return apperror.Conflict("shift_already_closed", "shift %s is closed with a countedCash other than %d", id, input.CountedCash)
-	}
-	s.events.PublishToStore(stored.OrganizationID, stored.StoreID, event.TopicSales)
+	s.events.PublishToStore(target.OrganizationID, target.StoreID, event.TopicSales)
 	return nil
 }
 

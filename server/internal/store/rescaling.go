@@ -17,6 +17,24 @@ type Rescaling struct {
 	ExponentDelta int
 }
 
+// Only an organization without sales is locked, because the first sale makes the currency final.
+const lockExponentQuery = `
+	SELECT coalesce(
+		(SELECT currency_exponent FROM organizations
+			WHERE id = @id AND NOT EXISTS (SELECT FROM sales WHERE organization_id = @id) FOR SHARE),
+		(SELECT currency_exponent FROM organizations WHERE id = @id))`
+
+// LockRescaling returns the conversion from sentExponent to the organization's exponent, and blocks
+// a currency change until tx ends. It must take tx's first lock. A nil sentExponent converts nothing.
+func LockRescaling(tx *gorm.DB, organizationID uuid.UUID, sentExponent *int) (Rescaling, error) {
+	if sentExponent == nil {
+		return Rescaling{OrganizationID: organizationID}, nil
+	}
+	var exponent int
+	err := tx.Raw(lockExponentQuery, database.Args{"id": organizationID}).Scan(&exponent).Error
+	return Rescaling{OrganizationID: organizationID, ExponentDelta: exponent - *sentExponent}, err
+}
+
 // ConvertAmount returns amount in the new minor units, rounded half away from zero.
 func (r Rescaling) ConvertAmount(amount int64) int64 {
 	if r.ExponentDelta < 0 {
