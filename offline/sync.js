@@ -47,6 +47,9 @@ export function startSync({ services, workspace, token }) {
       syncStock(storeId);
     } else if (topic === 'stock') {
       syncAllStock();
+    } else if (topic === 'sales' && session.store.getState().me?.organization?.isCurrencyLocked === false) {
+      // The first sale sets isCurrencyLocked, and publishes no account event.
+      refreshAccount();
     }
     // Letting a running request finish keeps a steady stream of events from starving a slow report.
     workspace.queryClient.invalidateQueries(topic === 'ready' ? {} : { queryKey: [topic] }, { cancelRefetch: false });
