@@ -6,13 +6,15 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import { es } from './es';
+import { addManyForms } from './plurals';
 
 const COUNTRY_NAME_LOADERS = { en: () => require('i18n-iso-countries/langs/en.json').countries };
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, es: { translation: addManyForms(es) } },
   lng: 'en',
   fallbackLng: 'en',
   // React Native renders text as text, so escaping would show as entities. HTML is escaped where it is built.
