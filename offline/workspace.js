@@ -45,7 +45,7 @@ export async function openWorkspace({ services, source }) {
   const stockLevels = createStockLevels({ api, files, filePrefix, reportError });
   const storeSelection = createStoreSelection({ isPersistent: !source.isSample, reportError });
   const outbox = createOutbox({ api, organizationId, getAccount, reportError });
-  const shifts = createShifts({ organizationId, outbox, reportError });
+  const shifts = createShifts({ api, organizationId, outbox, getAccount, reportError });
   const cart = createCart({ organizationId, outbox, shifts, getAccount, reportError });
   const popularProducts = createPopularProducts({ api, files, filePrefix, reportError });
   const { getProduct } = catalog;
