@@ -1143,9 +1143,10 @@ components:
       properties: { membershipId: { type: string, format: uuid } }
     MembershipSummary:
       type: object
-      required: [ id, organizationName, role ]
+      required: [ id, organizationId, organizationName, role ]
       properties:
         id: { type: string, format: uuid }
+        organizationId: { type: string, format: uuid }
         organizationName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
     ScaleLabelContent: { type: string, enum: [ weight, price ] }

@@ -26,6 +26,12 @@ func TestUserSwitchesBetweenMemberships(t *testing.T) {
 	require.Equal(t, shop.OrganizationID, me.Organization.ID)
 }
 
+func TestMembershipSummaryNamesItsOrganization(t *testing.T) {
+	shop := test.NewShop(t)
+
+	require.Equal(t, shop.OrganizationID, shop.Owner.GetMe().Memberships[0].OrganizationID)
+}
+
 func TestMembershipOfAnotherUserCannotBeSelected(t *testing.T) {
 	shop := test.NewShop(t)
 

@@ -12,7 +12,7 @@ import (
 func ListUserMemberships(db *gorm.DB, userID uuid.UUID) ([]schema.MembershipSummary, error) {
 	summaries := []schema.MembershipSummary{}
 	err := db.Raw(`
-		SELECT memberships.id, organizations.name AS organization_name, memberships.role
+		SELECT memberships.id, memberships.organization_id, organizations.name AS organization_name, memberships.role
 		FROM memberships JOIN organizations ON organizations.id = memberships.organization_id
 		WHERE memberships.user_id = ? AND memberships.active AND memberships.status = 'accepted'
 		ORDER BY memberships.created_at, memberships.id`, userID).Scan(&summaries).Error
