@@ -19,8 +19,15 @@ export function useProductActions() {
     return result;
   }
 
+  // The request replaces every field, so it starts from the latest product to keep another phone's edits.
+  async function saveChanges(product, changes) {
+    await catalog.sync();
+    return api.saveProduct(product.id, { ...(catalog.getProduct(product.id) ?? product), ...changes });
+  }
+
   return {
-    saveProduct: (id, input) => syncAfter(api.saveProduct(id, input)),
+    createProduct: (id, input) => syncAfter(api.saveProduct(id, input)),
+    updateProduct: (product, changes) => syncAfter(saveChanges(product, changes)),
     deleteProduct: (id) => syncAfter(api.deleteProduct(id)),
     /** photo is a result of the device's pickPhoto, or null to remove the product's photo. */
     savePhoto: (id, photo) => syncAfter(photo ? api.saveProductPhoto(id, photo.formPart) : api.deleteProductPhoto(id)),

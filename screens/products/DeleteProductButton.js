@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 /** Deletes the product, or offers to deactivate it when it has sales. */
 export function DeleteProductButton({ product, onRemoved }) {
   const { t } = useTranslation();
-  const { deleteProduct, saveProduct } = useProductActions();
+  const { deleteProduct, updateProduct } = useProductActions();
   const { showSuccess } = useToast();
 
   async function offerDeactivation() {
@@ -20,7 +20,7 @@ export function DeleteProductButton({ product, onRemoved }) {
       confirmLabel: t('products.deactivation.confirm'),
     });
     if (isConfirmed) {
-      await saveProduct(product.id, { ...product, active: false });
+      await updateProduct(product, { active: false });
       showSuccess(t('products.deactivation.done'));
       onRemoved();
     }

@@ -7,7 +7,7 @@ import { BarcodesField } from './BarcodesField';
 import { CategoryField } from './CategoryField';
 import { DeleteProductButton } from './DeleteProductButton';
 import { PhotoField } from './PhotoField';
-import { createProductSchema, toFormValues, toProductInput } from './productForm';
+import { createProductSchema, toFormValues, toProductChanges, toProductInput } from './productForm';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/FieldFrame';
 import { FormField } from '../../components/FormField';
@@ -33,18 +33,23 @@ export function ProductEditorScreen({ navigation, route }) {
   const { currency, currencyExponent, defaultTaxRate } = useAccount().organization;
   const { formatPercent } = useFormat();
   const hasTax = useHasTax();
-  const { saveProduct, savePhoto } = useProductActions();
+  const { createProduct, updateProduct, savePhoto } = useProductActions();
   const { showSuccess } = useToast();
   // Made once, so that saving again after a lost response does not create a second product.
   const [productId] = useState(() => existingId ?? randomUUID());
   const product = useProduct(existingId);
+  const [initialProduct] = useState(product);
 
   const form = useForm({
-    initialValues: toFormValues(product, currencyExponent, defaults),
+    initialValues: toFormValues(initialProduct, currencyExponent, defaults),
     validationSchema: createProductSchema(currencyExponent),
     fieldsByErrorCode: { duplicate_barcode: 'newBarcode', duplicate_sku: 'sku' },
     async onSubmit(values) {
-      await saveProduct(productId, toProductInput(values, currencyExponent));
+      if (initialProduct) {
+        await updateProduct(initialProduct, toProductChanges(values, form.initialValues, currencyExponent));
+      } else {
+        await createProduct(productId, toProductInput(values, currencyExponent));
+      }
       if (values.photo?.formPart || (!values.photo && form.initialValues.photo)) {
         await savePhoto(productId, values.photo);
       }

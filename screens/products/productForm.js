@@ -74,3 +74,10 @@ export function toProductInput({ newBarcode, photo, ...values }, exponent) {
     minStock: parseQuantity(values.minStock, values.unit) ?? 0,
   };
 }
+
+/** Returns the fields of toProductInput in which values differ from initialValues. */
+export function toProductChanges(values, initialValues, exponent) {
+  const initialInput = toProductInput(initialValues, exponent);
+  const isChanged = ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]);
+  return Object.fromEntries(Object.entries(toProductInput(values, exponent)).filter(isChanged));
+}

@@ -10,8 +10,14 @@ export function SupplierSheet({ receipt, onEdit, onClose }) {
   const form = useForm({
     initialValues: { supplier: receipt.supplier, supplierDocNo: receipt.supplierDocNo },
     validationSchema: supplierSchema,
+    // Only a changed field is sent, so that another phone's edit of the other one is kept.
     onSubmit(values) {
-      onEdit({ type: 'setHeader', ...supplierSchema.cast(values) });
+      const changes = Object.entries(supplierSchema.cast(values)).filter(
+        ([field, value]) => value !== form.initialValues[field],
+      );
+      if (changes.length > 0) {
+        onEdit({ type: 'setHeader', ...Object.fromEntries(changes) });
+      }
       onClose();
     },
   });

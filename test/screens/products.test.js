@@ -60,6 +60,20 @@ test('leaving the editor with edits asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test("saving keeps another phone's change of a field that was not edited", async () => {
+  let latestProduct = chocolate;
+  const listProducts = () => ({ items: [latestProduct], deletedIds: [], cursor: 'end', hasMore: false });
+  const { server } = await openProducts({ routes: { 'GET /products': listProducts } });
+  await press(/Dark chocolate/);
+  await press('Edit');
+  await type('Name', 'Milk chocolate');
+  latestProduct = { ...chocolate, salePrice: 999 };
+
+  await press('Save');
+
+  expect(server.listBodies('PUT /products/:id')).toMatchObject([{ name: 'Milk chocolate', salePrice: 999 }]);
+});
+
 test('a product with sales is deactivated instead of deleted', async () => {
   const { server } = await openProducts({ routes: { 'DELETE /products/:id': () => refuse(409, 'product_has_sales') } });
   await press(/Dark chocolate/);
