@@ -1,9 +1,11 @@
 const { randomUUID } = require('node:crypto');
 
+const { createCsvFile, pickFile } = require('./support/catalog');
 const { expectQuantity, scanIntoDraft, typeQuantity } = require('./support/drafts');
 const { expect, test } = require('./support/fixtures');
 
 const BARCODE = '4006381333931';
+const STAPLER_BARCODE = '5901234123457';
 
 async function addStockedProduct(shop, fields, qtyDelta) {
   const product = await shop.addProduct({ salePrice: 250, purchasePrice: 100, ...fields });
@@ -25,6 +27,14 @@ function sellPieces(shop, product, qty) {
     method: 'card',
     createdAt: new Date(),
   });
+}
+
+async function sellByScanning(phone, ...barcodes) {
+  await phone.tap('Scan barcode');
+  await phone.scan(...barcodes);
+  await phone.tap(/^Done · /);
+  await phone.tap(/^Pay /);
+  await phone.tap('Finish sale');
 }
 
 async function startCount(phone, shop, scopeName) {
@@ -72,4 +82,31 @@ test('a full count sets the products that were not counted to 0', async ({ phone
   await postCount(phone);
 
   expect([await shop.getQuantity(counted), await shop.getQuantity(uncounted)]).toEqual([1, 0]);
+});
+
+test('an imported catalog has the right stock after sales during a count', async ({ phone, openPhone, shop }) => {
+  const catalog = `Name,Barcode,Price,Stock\nHighlighter,${BARCODE},2.50,10\nStapler,${STAPLER_BARCODE},2.50,6\n`;
+  const register = await openPhone();
+  await register.signIn(shop.ownerPhone);
+  await register.openFromMore(/^Import products/);
+  await pickFile(register, 'Choose a file', createCsvFile(catalog));
+  await register.tap('Import');
+  await register.tap('Done');
+  await register.tap('Sell');
+  await startCount(phone, shop, 'Full count');
+
+  await scanIntoDraft(phone, BARCODE);
+  await typeQuantity(phone, 'Highlighter', '8');
+  await sellByScanning(register, BARCODE, STAPLER_BARCODE);
+  await expect.poll(async () => (await shop.getAnalyticsOfToday()).saleCount).toBe(1);
+  await scanIntoDraft(phone, STAPLER_BARCODE);
+  await typeQuantity(phone, 'Stapler', '4');
+  await phone.tap('Review');
+  await postCount(phone);
+
+  // The highlighter was sold after it was counted, and the stapler before.
+  await phone.restart();
+  await phone.tap('Products', 'tab');
+  await expect(phone.getControl('Highlighter €2.50 7')).toBeVisible();
+  await expect(phone.getControl('Stapler €2.50 4')).toBeVisible();
 });
