@@ -1,5 +1,8 @@
 const { pickPhoto } = require('./support/catalog');
 const { expect, test } = require('./support/fixtures');
+const { readStoredText } = require('./support/team');
+
+const JPEG_SIGNATURE = 'JFIF';
 
 async function openProducts(phone, shop) {
   await phone.signIn(shop.ownerPhone);
@@ -26,6 +29,19 @@ test('a photo still shows offline after a restart', async ({ phone, shop }) => {
   await phone.tap('Products', 'tab');
 
   await expect(getPhoto(phone)).toHaveJSProperty('naturalWidth', 800);
+});
+
+test('a photo that this phone has never shown is available offline', async ({ phone, openPhone, shop }) => {
+  await openProducts(phone, shop);
+  await createProductWithPhoto(phone);
+  const otherPhone = await openPhone();
+  await otherPhone.signIn(shop.ownerPhone);
+  await expect.poll(() => readStoredText(otherPhone)).toContain(JPEG_SIGNATURE);
+
+  await otherPhone.setOffline(true);
+  await otherPhone.tap('Products', 'tab');
+
+  await expect(getPhoto(otherPhone)).toHaveJSProperty('naturalWidth', 800);
 });
 
 test('a removed photo is deleted on the server', async ({ phone, shop }) => {

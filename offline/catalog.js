@@ -11,7 +11,8 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
   let index = null;
   let categories = null;
   let hasTaxRates = null;
-  const photoCache = createPhotoCache({ api, files, filePrefix });
+  const listProducts = () => [...table.rowsById.values()];
+  const photoCache = createPhotoCache({ api, files, filePrefix, listProducts });
 
   function updateIndex(changes) {
     if (!index || !changes || changes.length > MAX_INCREMENTAL_CHANGES) {
@@ -41,13 +42,16 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     },
     reportError,
   });
-  const listProducts = () => [...table.rowsById.values()];
   const getIndex = () => (index ??= createProductIndex(listProducts()));
 
   return {
     store: table.store,
     load: table.load,
-    sync: table.sync,
+    async sync() {
+      await table.sync();
+      photoCache.prefetch().catch(reportError);
+    },
+    stop: photoCache.stop,
     listProducts,
     listCategories: () => (categories ??= collectCategories(listProducts())),
     hasTaxRates: () => (hasTaxRates ??= listProducts().some((product) => product.taxRate > 0)),

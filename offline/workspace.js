@@ -80,6 +80,7 @@ export async function openWorkspace({ services, source }) {
     flush: () => Promise.all([outbox.flush(), drafts.flush()]),
 
     close() {
+      catalog.stop();
       outbox.stop();
       drafts.stop();
       queryClient.clear();
