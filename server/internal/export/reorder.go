@@ -5,6 +5,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"tillory/server/internal/access"
 	"tillory/server/internal/analytics"
 	"tillory/server/internal/database"
 	"tillory/server/internal/receipt"
@@ -42,10 +43,10 @@ var reorderSheet = sheet{
 }
 
 // defineReorderSheets exports the list that the app shows at now, so the scope's dates do not apply.
-func defineReorderSheets(tx *gorm.DB, scope analytics.Scope, now time.Time) ([]sheet, error) {
+func defineReorderSheets(tx *gorm.DB, principal access.Principal, scope analytics.Scope, now time.Time) ([]sheet, error) {
 	rows := []reorderRow{}
 	for _, store := range scope.Stores {
-		items, err := receipt.BuildReorderList(tx, scope.OrganizationID, store.ID, now)
+		items, err := receipt.BuildReorderList(tx, principal, store.ID, now)
 		if err != nil {
 			return nil, err
 		}

@@ -84,7 +84,7 @@ func (s *Service) readTables(
 		if err != nil {
 			return err
 		}
-		sheets, err := s.defineSheets(tx, dataSet, scope)
+		sheets, err := s.defineSheets(tx, principal, dataSet, scope)
 		if err != nil {
 			return err
 		}
@@ -102,7 +102,7 @@ func (s *Service) readTables(
 	})
 }
 
-func (s *Service) defineSheets(tx *gorm.DB, dataSet schema.ExportDataSet, scope analytics.Scope) ([]sheet, error) {
+func (s *Service) defineSheets(tx *gorm.DB, principal access.Principal, dataSet schema.ExportDataSet, scope analytics.Scope) ([]sheet, error) {
 	switch dataSet {
 	case schema.ExportDataSetSales:
 		return defineSalesSheets(tx, scope)
@@ -115,7 +115,7 @@ func (s *Service) defineSheets(tx *gorm.DB, dataSet schema.ExportDataSet, scope 
 	case schema.ExportDataSetMovements:
 		return []sheet{movementsSheet}, nil
 	case schema.ExportDataSetReorder:
-		return defineReorderSheets(tx, scope, s.now())
+		return defineReorderSheets(tx, principal, scope, s.now())
 	default:
 		return nil, apperror.NotFound("data set", dataSet)
 	}

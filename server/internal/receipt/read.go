@@ -55,7 +55,7 @@ func (s *Service) GetReceipt(ctx context.Context, principal access.Principal, id
 			return schema.Receipt{}, err
 		}
 	}
-	result.Warnings, err = listWarnings(db, stored, productsByID)
+	result.Warnings, err = listWarnings(db, principal, stored, productsByID)
 	return result, err
 }
 

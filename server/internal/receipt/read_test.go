@@ -26,6 +26,17 @@ func TestDocumentThatWasAlreadyReceivedIsAWarning(t *testing.T) {
 	require.Equal(t, []schema.ReceiptWarning{{Code: schema.ReceiptWarningCodeDuplicateDocument, ReceiptNumber: &posted.Number}}, draft.Warnings)
 }
 
+func TestDocumentOfAnUnassignedStoreIsNoWarning(t *testing.T) {
+	shop, milk := newShopWithMilk(t)
+	shop.PostNewReceipt(buildHeader(shop, "Dairy", "D-1"), shop.BuildReceiptScan(milk.ID, money.One))
+	harbourID := shop.AddStore("Harbour", "Europe/Berlin")
+	batch := schema.ReceiptOperations{StoreID: harbourID, Operations: []schema.ReceiptOperation{buildHeader(shop, "Dairy", "D-1")}}
+
+	response := shop.AddMember(schema.RoleManager, harbourID).Post("/receipts/"+uuid.NewString()+"/operations", batch)
+
+	require.Empty(t, test.Decode[schema.Receipt](response).Warnings)
+}
+
 func TestEmptyDocumentNumberIsNoDuplicate(t *testing.T) {
 	shop, milk := newShopWithMilk(t)
 	shop.PostNewReceipt(buildHeader(shop, "Dairy", ""), shop.BuildReceiptScan(milk.ID, money.One))

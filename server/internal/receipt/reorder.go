@@ -49,7 +49,7 @@ const reorderListQuery = `
 			SELECT supplier FROM receipt_lines
 			JOIN receipts ON receipts.organization_id = @organizationID AND receipts.id = receipt_id
 			WHERE receipt_lines.organization_id = @organizationID AND product_id = candidates.product_id
-				AND status = 'posted' AND supplier <> ''
+				AND store_id = ANY (@assignedStoreIDs) AND status = 'posted' AND supplier <> ''
 			ORDER BY store_id = @storeID DESC, catalog_version DESC LIMIT 1
 		), '') AS supplier
 	FROM candidates
@@ -61,16 +61,17 @@ func (s *Service) GetReorderList(ctx context.Context, principal access.Principal
 	if _, err := principal.RequireStore(storeID); err != nil {
 		return schema.ReorderList{}, err
 	}
-	items, err := BuildReorderList(s.db.WithContext(ctx), principal.OrganizationID, storeID, s.now())
+	items, err := BuildReorderList(s.db.WithContext(ctx), principal, storeID, s.now())
 	return schema.ReorderList{Items: items}, err
 }
 
 // BuildReorderList returns the active products that the store should order, sorted by supplier and then
-// by urgency. The supplier is the last one that delivered the product to this store, or else to any store.
-func BuildReorderList(db *gorm.DB, organizationID, storeID uuid.UUID, now time.Time) ([]schema.ReorderItem, error) {
+// by urgency. The supplier is the last one that delivered the product to this store, or else to any assigned store.
+func BuildReorderList(db *gorm.DB, principal access.Principal, storeID uuid.UUID, now time.Time) ([]schema.ReorderItem, error) {
 	items := []schema.ReorderItem{}
 	err := db.Raw(reorderListQuery, database.Args{
-		"organizationID":     organizationID,
+		"organizationID":     principal.OrganizationID,
+		"assignedStoreIDs":   database.Array(access.ListStoreIDs(principal.ListAssignedStores())),
 		"storeID":            storeID,
 		"now":                now,
 		"windowStart":        now.Add(-salesWindowDays * 24 * time.Hour),

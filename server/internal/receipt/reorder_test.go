@@ -61,3 +61,15 @@ func TestReorderListOmitsAProductWithEnoughStock(t *testing.T) {
 
 	require.Equal(t, []schema.ReorderItem{}, listReorderItems(shop))
 }
+
+func TestReorderListTakesTheSupplierOnlyFromAssignedStores(t *testing.T) {
+	shop := test.NewShop(t)
+	shop.PostDelivery(addProductWithMinimum(shop, "Milk", 5*money.One).ID, money.One)
+	harbourID := shop.AddStore("Harbour", "Europe/Berlin")
+	getSupplier := func(member test.Member) string {
+		return test.Decode[schema.ReorderList](member.Get("/reorder-list?storeId=" + harbourID.String())).Items[0].Supplier
+	}
+
+	require.Equal(t, "Cocoa Ltd", getSupplier(shop.Owner))
+	require.Empty(t, getSupplier(shop.AddMember(schema.RoleManager, harbourID)))
+}

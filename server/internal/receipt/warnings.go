@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tillory/server/internal/access"
 	"tillory/server/internal/draft"
 	"tillory/server/internal/product"
 	"tillory/server/internal/schema"
@@ -13,7 +14,7 @@ import (
 const unusualCostPercent = 150
 
 // listWarnings returns what a member should check before posting. A closed receipt has no warnings.
-func listWarnings(db *gorm.DB, stored receipt, productsByID map[uuid.UUID]product.Product) ([]schema.ReceiptWarning, error) {
+func listWarnings(db *gorm.DB, principal access.Principal, stored receipt, productsByID map[uuid.UUID]product.Product) ([]schema.ReceiptWarning, error) {
 	warnings := []schema.ReceiptWarning{}
 	if stored.Status != draft.StatusDraft {
 		return warnings, nil
@@ -23,10 +24,11 @@ func listWarnings(db *gorm.DB, stored receipt, productsByID map[uuid.UUID]produc
 	var duplicateNumbers []int
 	err := db.Raw(`
 		SELECT number FROM receipts
-		WHERE organization_id = ? AND status = 'posted' AND lower(supplier_doc_no) = lower(nullif(?, ''))
+		WHERE organization_id = ? AND store_id IN ? AND status = 'posted' AND lower(supplier_doc_no) = lower(nullif(?, ''))
 			AND lower(supplier) = lower(?) AND id IS DISTINCT FROM ?
 		ORDER BY number LIMIT 1`,
-		stored.OrganizationID, stored.SupplierDocNo, stored.Supplier, stored.PrecedingID).Scan(&duplicateNumbers).Error
+		stored.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores()),
+		stored.SupplierDocNo, stored.Supplier, stored.PrecedingID).Scan(&duplicateNumbers).Error
 	if err != nil {
 		return nil, err
 	}
