@@ -61,6 +61,7 @@ type Settings struct {
 	TrustedProxies   []string
 	SessionRateLimit RateLimit
 	AddressRateLimit RateLimit
+	SocketIntervals  SocketIntervals
 }
 
 // NewRouter returns the event socket and the routes of openapi.yaml.
@@ -91,7 +92,7 @@ func NewRouter(handler *Handler, settings Settings) (http.Handler, error) {
 	}
 	recoverPanic := gin.CustomRecoveryWithWriter(nil, renderPanic)
 	router.NoRoute(recordRequest, func(c *gin.Context) { renderError(c, apperror.NotFound("route", c.Request.URL.Path)) })
-	router.GET("/events", recoverPanic, limitRate, handler.serveEvents)
+	router.GET("/events", recoverPanic, limitRate, func(c *gin.Context) { handler.serveEvents(c, settings.SocketIntervals) })
 
 	// recoverPanic follows gzip, which would send status 200 while a panic passes through it.
 	// The guard precedes the validator, which would answer 400 to a caller who deserves 401.

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
@@ -31,6 +32,12 @@ const (
 	reauthenticationInterval = 5 * time.Minute
 )
 
+// SocketIntervals sets how often a socket sends a heartbeat and authenticates again. A zero field has its default.
+type SocketIntervals struct {
+	Heartbeat        time.Duration
+	Reauthentication time.Duration
+}
+
 type socketMessage struct {
 	Topic   event.Topic `json:"topic"`
 	StoreID uuid.UUID   `json:"storeId,omitzero"`
@@ -46,7 +53,7 @@ type socket struct {
 	principal    access.Principal
 }
 
-func (h *Handler) serveEvents(c *gin.Context) {
+func (h *Handler) serveEvents(c *gin.Context, intervals SocketIntervals) {
 	upgrader := websocket.Upgrader{
 		ReadBufferSize:  1024,
 		WriteBufferSize: 1024,
@@ -76,7 +83,7 @@ func (h *Handler) serveEvents(c *gin.Context) {
 		defer cancel()
 		s.readUntilClosed()
 	}()
-	closeCode := selectCloseCode(s.sendEvents(ctx))
+	closeCode := selectCloseCode(s.sendEvents(ctx, intervals))
 	// The peer may already have disconnected.
 	_ = connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(socketTimeout))
 }
@@ -120,9 +127,9 @@ func (s *socket) readUntilClosed() {
 }
 
 // sendEvents returns nil when the peer disconnects or the server stops.
-func (s *socket) sendEvents(ctx context.Context) error {
-	heartbeats := time.Tick(heartbeatInterval)
-	reauthentications := time.Tick(reauthenticationInterval)
+func (s *socket) sendEvents(ctx context.Context, intervals SocketIntervals) error {
+	heartbeats := time.Tick(cmp.Or(intervals.Heartbeat, heartbeatInterval))
+	reauthentications := time.Tick(cmp.Or(intervals.Reauthentication, reauthenticationInterval))
 	err := s.sendVisibleEvents(ctx, []event.Event{{Topic: event.TopicReady}})
 	for err == nil {
 		select {
