@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
@@ -45,7 +44,7 @@ type cashMovement struct {
 
 // OpenShift stores a shift, once for each id. The phone has already opened it, perhaps days ago, so
 // neither the store's setting nor another open shift of the device refuses it. It needs sell.
-// Error codes: unknown_cashier, id_conflict.
+// Error codes: unknown_cashier, amount_too_large, id_conflict.
 func (s *Service) OpenShift(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.ShiftOpening) error {
 	shiftStore, err := principal.RequireStore(input.StoreID)
 	if err != nil {
@@ -67,22 +66,18 @@ func (s *Service) OpenShift(ctx context.Context, principal access.Principal, id 
 	}
 	return s.writeCash(ctx, opened, input.OpeningCash, input.CurrencyExponent, func(tx *gorm.DB, openingCash int64) error {
 		opened.OpeningCash = openingCash
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&opened).Error; err != nil {
-			return translateUnknownMember(err, "shifts_opened_by_fkey", opened.OpenedBy)
-		}
-		stored, err := loadShift(tx, principal, id)
-		if err != nil {
-			return err
-		}
-		if stored.StoreID != opened.StoreID || stored.DeviceID != opened.DeviceID || stored.OpeningCash != opened.OpeningCash {
-			return apperror.Conflict("id_conflict", "shift %s is stored with other content", id)
-		}
-		return nil
+		_, err := database.InsertOnce(tx, principal.OrganizationID, id, opened, isSameOpening)
+		return translateUnknownMember(err, "shifts_opened_by_fkey", opened.OpenedBy)
 	})
 }
 
+func isSameOpening(a, b shift) bool {
+	return a.StoreID == b.StoreID && a.DeviceID == b.DeviceID && a.OpeningCash == b.OpeningCash
+}
+
 // CreateCashMovement records cash put in or taken out, once for each id, also when it arrives
-// after the shift's closing. It needs sell. Error codes: not_found, invalid_amount, unknown_cashier, id_conflict.
+// after the shift's closing. It needs sell.
+// Error codes: not_found, invalid_amount, amount_too_large, unknown_cashier, id_conflict.
 func (s *Service) CreateCashMovement(ctx context.Context, principal access.Principal, shiftID uuid.UUID, input schema.CashMovement) error {
 	parent, err := loadShift(s.db.WithContext(ctx), principal, shiftID)
 	if err != nil {
@@ -103,22 +98,17 @@ func (s *Service) CreateCashMovement(ctx context.Context, principal access.Princ
 	return s.writeCash(ctx, parent, input.Amount, input.CurrencyExponent, func(tx *gorm.DB, amount int64) error {
 		// A converted amount must stay positive, as in RescaleCash.
 		movement.Amount = max(amount, 1)
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&movement).Error; err != nil {
-			return translateUnknownMember(err, "cash_movements_membership_fkey", movement.MembershipID)
-		}
-		var stored cashMovement
-		if err := tx.Take(&stored, "organization_id = ? AND id = ?", principal.OrganizationID, input.ID).Error; err != nil {
-			return err
-		}
-		if stored.ShiftID != shiftID || stored.Direction != movement.Direction || stored.Amount != movement.Amount {
-			return apperror.Conflict("id_conflict", "cash movement %s is stored with other content", input.ID)
-		}
-		return nil
+		_, err := database.InsertOnce(tx, principal.OrganizationID, input.ID, movement, isSameMovement)
+		return translateUnknownMember(err, "cash_movements_membership_fkey", movement.MembershipID)
 	})
 }
 
+func isSameMovement(a, b cashMovement) bool {
+	return a.ShiftID == b.ShiftID && a.Direction == b.Direction && a.Amount == b.Amount
+}
+
 // CloseShift records the closing count. Repeating the same count succeeds and changes nothing.
-// It needs sell. Error codes: not_found, unknown_cashier, shift_already_closed.
+// It needs sell. Error codes: not_found, amount_too_large, unknown_cashier, shift_already_closed.
 func (s *Service) CloseShift(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.ShiftClosing) error {
 	stored, err := loadShift(s.db.WithContext(ctx), principal, id)
 	if err != nil {

@@ -8,10 +8,10 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
+	"tillory/server/internal/database"
 	"tillory/server/internal/event"
 	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
@@ -123,18 +123,7 @@ func (s *Service) TransferStock(ctx context.Context, principal access.Principal,
 	return nil
 }
 
-// insertOnce inserts row and returns true, or returns false when an equal row exists. Error code: id_conflict.
+// insertOnce is database.InsertOnce for a row whose retry is equal in every column.
 func insertOnce[Row any](tx *gorm.DB, organizationID, id uuid.UUID, row Row) (bool, error) {
-	insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
-	if insertion.Error != nil || insertion.RowsAffected > 0 {
-		return insertion.Error == nil, insertion.Error
-	}
-	var stored Row
-	if err := tx.Take(&stored, "organization_id = ? AND id = ?", organizationID, id).Error; err != nil {
-		return false, err
-	}
-	if !reflect.DeepEqual(stored, row) {
-		return false, apperror.Conflict("id_conflict", "document %s is stored with other content", id)
-	}
-	return false, nil
+	return database.InsertOnce(tx, organizationID, id, row, func(stored, row Row) bool { return reflect.DeepEqual(stored, row) })
 }
