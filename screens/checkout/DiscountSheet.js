@@ -7,6 +7,7 @@ import { FormField } from '../../components/FormField';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
+import { useEnterGuard } from '../../hooks/useEnterGuard';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
 import { layout } from '../../theme';
@@ -57,6 +58,7 @@ export function DiscountSheet({ title, hint, baseAmount, rule, onSubmit, onClose
     validationSchema: createSchema(baseAmount, currencyExponent),
     onSubmit: (values) => applyRule(toRule(values, currencyExponent)),
   });
+  const submitOnEnter = useEnterGuard(form.submit);
   const discount = getDiscount(toRule(form.values, currencyExponent), baseAmount);
   const preview = t('checkout.discount.preview', {
     before: formatMoney(baseAmount),
@@ -82,7 +84,7 @@ export function DiscountSheet({ title, hint, baseAmount, rule, onSubmit, onClose
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submitOnEnter}
       />
     </Sheet>
   );

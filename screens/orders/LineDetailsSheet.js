@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
+import { useEnterGuard } from '../../hooks/useEnterGuard';
 import { useForm } from '../../hooks/useForm';
 import { parseAmount, toAmountText } from '../../utils/money';
 import { parseQuantity } from '../../utils/quantity';
@@ -32,6 +33,7 @@ export function LineDetailsSheet({ product, onSubmit, onClose }) {
       onClose();
     },
   });
+  const submitOnEnter = useEnterGuard(form.submit);
 
   return (
     <Sheet title={name} onClose={onClose} footer={<Button label={t('common.done')} onPress={form.submit} />}>
@@ -51,7 +53,7 @@ export function LineDetailsSheet({ product, onSubmit, onClose }) {
         label={t(`units.quantityLabel.${unit}`)}
         inputMode={unit === 'pcs' ? 'numeric' : 'decimal'}
         autoFocus={!asksPrice}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={submitOnEnter}
       />
     </Sheet>
   );
