@@ -19,6 +19,7 @@ export function AmountSheet({ initialValue, max = MAX_AMOUNT, onSubmit, ...props
       initialText={initialValue === undefined ? '' : toAmountText(initialValue, exponent)}
       inputMode={exponent === 0 ? 'numeric' : 'decimal'}
       rule={rule}
+      isNumber
       onSubmit={(text) => onSubmit(parseAmount(text, exponent))}
       {...props}
     />

@@ -4,10 +4,14 @@ import { object } from 'yup';
 import { Button } from './Button';
 import { FormField } from './FormField';
 import { Sheet } from './Sheet';
+import { useEnterGuard } from '../hooks/useEnterGuard';
 import { useForm } from '../hooks/useForm';
 
-/** Asks for one text that satisfies the yup `rule`, and closes once onSubmit has succeeded. */
-export function InputSheet({ title, initialText = '', rule, submitLabel, onSubmit, onClose, ...fieldProps }) {
+/**
+ * Asks for one text that satisfies the yup `rule`, and closes once onSubmit has succeeded.
+ * With `isNumber`, a keyboard scanner's Enter does not submit its barcode.
+ */
+export function InputSheet({ title, initialText = '', rule, isNumber, submitLabel, onSubmit, onClose, ...fieldProps }) {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { text: initialText },
@@ -17,6 +21,7 @@ export function InputSheet({ title, initialText = '', rule, submitLabel, onSubmi
       onClose();
     },
   });
+  const submitUnlessScanned = useEnterGuard(form.submit);
 
   return (
     <Sheet
@@ -24,7 +29,14 @@ export function InputSheet({ title, initialText = '', rule, submitLabel, onSubmi
       onClose={onClose}
       footer={<Button label={submitLabel ?? t('common.save')} onPress={form.submit} isBusy={form.isSubmitting} />}
     >
-      <FormField form={form} name="text" autoFocus selectTextOnFocus onSubmitEditing={form.submit} {...fieldProps} />
+      <FormField
+        form={form}
+        name="text"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={isNumber ? submitUnlessScanned : form.submit}
+        {...fieldProps}
+      />
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ export function QuantitySheet({ unit, initialValue, max = MAX_QUANTITY, onSubmit
       initialText={initialValue?.toString()}
       inputMode={unit === 'pcs' ? 'numeric' : 'decimal'}
       rule={rule}
+      isNumber
       onSubmit={(text) => onSubmit(parseQuantity(text, unit))}
       {...props}
     />
