@@ -8,6 +8,8 @@ import { isPermanentRefusal } from '../api/errors';
 
 // After this many failed attempts, an item no longer holds up the sales behind it.
 const MAX_BLOCKING_ATTEMPTS = 3;
+// Each state change makes subscribers scan the queue, so a long queue reports its progress in this many steps.
+const MAX_PROGRESS_STEP_COUNT = 100;
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 const isItem = (item) => item.type in OUTBOX_TYPES && Number.isInteger(item.sequence) && Boolean(item.payload);
@@ -50,11 +52,15 @@ export function createOutbox({ api, organizationId, getAccount, reportError }) {
     await writeRecord(getKey(item), updatedItem).catch(reportError);
   }
 
-  function forgetItem(item) {
-    attemptCountsById.delete(item.id);
-    updateItems((items) => items.filter((other) => other.id !== item.id));
+  function forgetItems(ids) {
+    if (ids.length > 0) {
+      const forgottenIds = new Set(ids);
+      ids.forEach((id) => attemptCountsById.delete(id));
+      updateItems((items) => items.filter(({ id }) => !forgottenIds.has(id)));
+    }
   }
 
+  /** Resolves to whether the server confirmed item. A refused item gets its errorCode. */
   async function sendItem(item) {
     try {
       await OUTBOX_TYPES[item.type].send(api, item.payload);
@@ -66,10 +72,10 @@ export function createOutbox({ api, organizationId, getAccount, reportError }) {
       if (!isStopped) {
         await setErrorCode(item, error.code);
       }
-      return;
+      return false;
     }
     await removeRecord(getKey(item)).catch(reportError);
-    forgetItem(item);
+    return true;
   }
 
   /** Throws unless item keeps failing while the server answers other requests. */
@@ -87,16 +93,25 @@ export function createOutbox({ api, organizationId, getAccount, reportError }) {
     // Only sales overtake a stuck item: the server refuses a shift's later items before its opening.
     const isSendable = (item) => !isStopped && !item.errorCode && isPermitted(item) && (!stuckError || isSale(item));
 
-    for (const item of store.getState().items) {
-      if (isSendable(item)) {
-        try {
-          await sendItem(item);
-        } catch (error) {
-          await confirmItemIsStuck(item, error);
-          stuckError = error;
+    const { items } = store.getState();
+    const stepSize = Math.ceil(items.length / MAX_PROGRESS_STEP_COUNT);
+    const confirmedIds = [];
+
+    for (const item of items) {
+      try {
+        if (isSendable(item) && (await sendItem(item))) {
+          confirmedIds.push(item.id);
         }
+      } catch (error) {
+        forgetItems(confirmedIds.splice(0));
+        await confirmItemIsStuck(item, error);
+        stuckError = error;
+      }
+      if (confirmedIds.length === stepSize) {
+        forgetItems(confirmedIds.splice(0));
       }
     }
+    forgetItems(confirmedIds);
     if (stuckError) {
       throw stuckError;
     }
@@ -157,7 +172,7 @@ export function createOutbox({ api, organizationId, getAccount, reportError }) {
     /** Removes a failed item after the server has recorded it, which needs manageSales. */
     async discard(item) {
       await discardRecord({ key: getKey(item), text: encodeRecord(item) }, item.errorCode);
-      forgetItem(item);
+      forgetItems([item.id]);
     },
 
     /** Removes a damaged record after the server has recorded its text, which needs manageSales. */
