@@ -1,0 +1,55 @@
+import { normalizeBarcode } from './barcode';
+import { foldText } from './text';
+
+// Each code follows a line break, so a prefix match on any of them is one substring search.
+function createEntry(product) {
+  let codes = `\n${product.sku}`;
+  for (const barcode of product.barcodes) {
+    const normalizedBarcode = normalizeBarcode(barcode);
+    codes += normalizedBarcode === barcode ? `\n${barcode}` : `\n${barcode}\n${normalizedBarcode}`;
+  }
+  return { product, name: foldText(product.name), codes: codes.toLowerCase() };
+}
+
+function compareEntries(first, second) {
+  return first.name < second.name ? -1 : first.name === second.name ? 0 : 1;
+}
+
+const createSortedEntries = (products) => products.map(createEntry).sort(compareEntries);
+
+function mergeEntries(entries, addedEntries) {
+  const mergedEntries = [];
+  let addedIndex = 0;
+  for (const entry of entries) {
+    while (addedIndex < addedEntries.length && addedEntries[addedIndex].name < entry.name) {
+      mergedEntries.push(addedEntries[addedIndex++]);
+    }
+    mergedEntries.push(entry);
+  }
+  return mergedEntries.concat(addedEntries.slice(addedIndex));
+}
+
+/** Finds products by search text, in the order of their names. A change updates the index without rebuilding it. */
+export function createSearchIndex(products) {
+  let entries = createSortedEntries(products);
+
+  return {
+    /** Applies the `{ previous, next }` changes of a synced table. */
+    update(changes) {
+      const addedEntries = createSortedEntries(changes.flatMap(({ next }) => next ?? []));
+      const removedProducts = new Set(changes.map(({ previous }) => previous));
+      entries = mergeEntries(entries, addedEntries).filter(({ product }) => !removedProducts.has(product));
+    },
+
+    /** Returns the products whose name has every word of query, or whose SKU or barcode starts with it. */
+    search(query) {
+      const [firstWord = '', ...otherWords] = foldText(query).split(/\s+/).filter(Boolean);
+      const codePrefix = `\n${query.trim().toLowerCase()}`;
+      // Testing the first word inline spares most entries a callback, which is slow without a JIT compiler.
+      const hasOtherWords = (name) => otherWords.length === 0 || otherWords.every((word) => name.includes(word));
+      return entries
+        .filter(({ name, codes }) => (name.includes(firstWord) && hasOtherWords(name)) || codes.includes(codePrefix))
+        .map((entry) => entry.product);
+    },
+  };
+}
