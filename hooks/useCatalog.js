@@ -19,12 +19,12 @@ export function useProducts(productIds) {
   return useMemo(() => productIds.map(catalog.getProduct).filter(Boolean), [catalog, productIds, revision]);
 }
 
-/** Returns the products that match query, by name. An empty query matches all. */
+/** Returns the products that match query, by name. An empty query matches all, and null matches none. */
 export function useProductSearch(query) {
   const { catalog } = useWorkspace();
   const revision = useStore(catalog.store, (state) => state.revision);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalog changes in place, and revision says when
-  return useMemo(() => catalog.search(query), [catalog, query, revision]);
+  return useMemo(() => (query === null ? [] : catalog.search(query)), [catalog, query, revision]);
 }
 
 /** Returns the distinct category names of all products, sorted. */

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from './useAccount';
-import { useProductSearch } from './useCatalog';
 import { useWorkspace } from './useWorkspace';
 import { isBarcode } from '../utils/barcode';
 import { resolveBarcode } from '../utils/scaleLabel';
@@ -15,7 +14,7 @@ const POPULAR_STALE_TIME_MS = 60 * 60 * 1000;
 /** Returns the products that get a one-tap button: those sold often in storeId, then those without a barcode. */
 export function useQuickProducts(storeId) {
   const { catalog, popularProducts } = useWorkspace();
-  const allProducts = useProductSearch('');
+  const productsWithoutBarcode = useStore(catalog.store, catalog.listProductsWithoutBarcode);
   const popularIds = useStore(popularProducts.store, (state) => state.productIdsByStoreId[storeId]);
   useQuery({
     queryKey: ['catalog', 'popular', storeId],
@@ -25,11 +24,10 @@ export function useQuickProducts(storeId) {
 
   return useMemo(() => {
     const popular = (popularIds ?? []).map(catalog.getProduct);
-    const unlabelled = allProducts.filter((product) => product.barcodes.length === 0);
-    return [...new Set([...popular, ...unlabelled])]
+    return [...new Set([...popular, ...productsWithoutBarcode])]
       .filter((product) => product?.active)
       .slice(0, MAX_QUICK_PRODUCT_COUNT);
-  }, [allProducts, catalog, popularIds]);
+  }, [catalog, popularIds, productsWithoutBarcode]);
 }
 
 /** Returns the lookups of scanned and typed codes. They need no request. */

@@ -3,10 +3,8 @@ import { useStore } from 'zustand';
 import { shallow, useShallow } from 'zustand/shallow';
 
 import { useWorkspace } from './useWorkspace';
+import { createStockSelector } from '../offline/stockSelector';
 import { listShortages, sumStockValue } from '../utils/stock';
-
-const areShortagesEqual = (previous, next) =>
-  previous.length === next.length && previous.every((shortage, index) => shallow(shortage, next[index]));
 
 /** Returns the quantity, or null before the store's first download. It renders again only when that changes. */
 export function useStockQuantity(storeId, productId) {
@@ -53,25 +51,48 @@ export function useStockSyncStatus(stores) {
   );
 }
 
-/** Returns scan(products, storeIds, getQuantity) for the downloaded stores, computed once for each change. */
-function useStockScan(scan, products, stores, isEqual) {
-  const { stockLevels } = useWorkspace();
+/** Returns the result of createStockSelector for stores. Without products it covers the whole catalog. */
+function useStockScan({ scan, update }, stores, products) {
+  const { catalog, stockLevels } = useWorkspace();
   // Callers build `stores` on each render, so the selector depends on its content.
   const joinedStoreIds = stores.map((store) => store.id).join();
   const selectResult = useMemo(() => {
-    const listDownloadedStoreIds = () => joinedStoreIds.split(',').filter(stockLevels.getSyncedAt);
-    return stockLevels.createSelector(() => scan(products, listDownloadedStoreIds(), stockLevels.getQuantity), isEqual);
-  }, [isEqual, joinedStoreIds, products, scan, stockLevels]);
+    const listProducts = () => products ?? catalog.listProducts();
+    const storeIds = joinedStoreIds.split(',');
+    return createStockSelector({ catalog, stockLevels, storeIds, listProducts, scan, update });
+  }, [catalog, joinedStoreIds, products, scan, stockLevels, update]);
+  useStore(catalog.store, selectResult);
   return useStore(stockLevels.store, selectResult);
 }
 
-/** Returns the result of listShortages. The array changes only with its content. */
-export function useShortages(products, stores) {
-  return useStockScan(listShortages, products, stores, areShortagesEqual);
-}
+const SHORTAGES = {
+  scan: listShortages,
+  // Most changes start or end no shortage, and then the list stays as it is.
+  update: (shortages, before, after) =>
+    before.length === after.length && before.every((shortage, index) => shallow(shortage, after[index]))
+      ? shortages
+      : undefined,
+};
 
-export function useStockValue(products, stores) {
-  return useStockScan(sumStockValue, products, stores);
+const STOCK_VALUE = { scan: sumStockValue, update: (value, before, after) => value - before + after };
+
+const LOW_STOCK_COUNTS = {
+  scan(products, storeIds, getQuantity) {
+    const lowShortages = listShortages(products, storeIds, getQuantity).filter(({ isLow }) => isLow);
+    return { lowCount: lowShortages.length, soldOutCount: lowShortages.filter(({ isSoldOut }) => isSoldOut).length };
+  },
+  update: (counts, before, after) =>
+    shallow(before, after)
+      ? counts
+      : {
+          lowCount: counts.lowCount - before.lowCount + after.lowCount,
+          soldOutCount: counts.soldOutCount - before.soldOutCount + after.soldOutCount,
+        },
+};
+
+/** Returns the result of listShortages. Keep products stable. */
+export function useShortages(products, stores) {
+  return useStockScan(SHORTAGES, stores, products);
 }
 
 /** Returns those of products that are below their minimum in store. */
@@ -80,8 +101,11 @@ export function useLowStockProducts(products, store) {
   return useMemo(() => shortages.filter(({ isLow }) => isLow).map(({ product }) => product), [shortages]);
 }
 
+export function useStockValue(stores) {
+  return useStockScan(STOCK_VALUE, stores);
+}
+
 /** Counts a product once for each of stores in which it is below its minimum. */
-export function useLowStockCounts(products, stores) {
-  const lowShortages = useShortages(products, stores).filter(({ isLow }) => isLow);
-  return { lowCount: lowShortages.length, soldOutCount: lowShortages.filter(({ isSoldOut }) => isSoldOut).length };
+export function useLowStockCounts(stores) {
+  return useStockScan(LOW_STOCK_COUNTS, stores);
 }

@@ -2,30 +2,27 @@ import { createPhotoCache } from './photoCache';
 import { createSyncedTable } from './syncedTable';
 import { collectCategories } from '../utils/categories';
 import { createProductIndex } from '../utils/productIndex';
-
-// Above this many changes, building the index again is faster than updating it row by row.
-const MAX_INCREMENTAL_CHANGES = 20;
+import { createSearchIndex } from '../utils/searchIndex';
 
 /** The organization's products, searchable on the phone. */
 export function createCatalog({ api, files, filePrefix, reportError }) {
-  let index = null;
-  let categories = null;
-  let hasTaxRates = null;
-  const listProducts = () => [...table.rowsById.values()];
+  let productIndex = createProductIndex([]);
+  // Built by the first search, because sorting every name would delay start-up and the first scan.
+  let searchIndex = null;
+  // Values computed from all products, which are valid until the next change.
+  let cache = {};
+  const listProducts = () => (cache.products ??= [...table.rowsById.values()]);
   const photoCache = createPhotoCache({ api, files, filePrefix, listProducts });
 
-  function updateIndex(changes) {
-    if (!index || !changes || changes.length > MAX_INCREMENTAL_CHANGES) {
-      index = null;
-      return;
-    }
-    for (const { previous, next } of changes) {
-      if (previous) {
-        index.remove(previous);
-      }
-      if (next) {
-        index.add(next);
-      }
+  function handleChanges(changes) {
+    cache = {};
+    if (changes) {
+      productIndex.update(changes);
+      searchIndex?.update(changes);
+      photoCache.removeReplaced(changes).catch(reportError);
+    } else {
+      productIndex = createProductIndex(listProducts());
+      searchIndex = null;
     }
   }
 
@@ -34,15 +31,17 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
     files,
     fetchPage: (cursor) => api.listProducts({ cursor }),
     getId: (product) => product.id,
-    onChange(changes) {
-      categories = null;
-      hasTaxRates = null;
-      updateIndex(changes);
-      photoCache.removeReplaced(changes ?? []).catch(reportError);
-    },
+    onChange: handleChanges,
     reportError,
   });
-  const getIndex = () => (index ??= createProductIndex(listProducts()));
+  const getSearchIndex = () => (searchIndex ??= createSearchIndex(listProducts()));
+
+  function listProductsWithoutBarcode() {
+    cache.productsWithoutBarcode ??= createSearchIndex(
+      listProducts().filter((product) => product.barcodes.length === 0),
+    ).search('');
+    return cache.productsWithoutBarcode;
+  }
 
   return {
     store: table.store,
@@ -52,13 +51,17 @@ export function createCatalog({ api, files, filePrefix, reportError }) {
       photoCache.prefetch().catch(reportError);
     },
     stop: photoCache.stop,
+    /** Returns all products, in no particular order. */
     listProducts,
-    listCategories: () => (categories ??= collectCategories(listProducts())),
-    hasTaxRates: () => (hasTaxRates ??= listProducts().some((product) => product.taxRate > 0)),
+    /** Returns the products that cannot be scanned, by name. */
+    listProductsWithoutBarcode,
+    listCategories: () => (cache.categories ??= collectCategories(listProducts())),
+    hasTaxRates: () => (cache.hasTaxRates ??= listProducts().some((product) => product.taxRate > 0)),
     loadPhoto: photoCache.load,
     countProducts: () => table.rowsById.size,
     getProduct: (id) => table.rowsById.get(id),
-    findByBarcode: (barcode) => getIndex().findByBarcode(barcode),
-    search: (query) => getIndex().search(query),
+    findByBarcode: (barcode) => productIndex.findByBarcode(barcode),
+    findBySku: (sku) => productIndex.findBySku(sku),
+    search: (query) => getSearchIndex().search(query),
   };
 }

@@ -2,11 +2,23 @@ import { createStore } from 'zustand';
 
 import { createSyncedTable } from './syncedTable';
 
-/** The stock levels of the stores that the user may see, with one synced table for each. */
+/**
+ * The stock levels of the stores that the user may see, with one synced table for each. The state's `changes`
+ * are the levels of `storeId` that its `revision` changed, or null when any of them may have changed.
+ */
 export function createStockLevels({ api, files, filePrefix, reportError }) {
   const tablesByStoreId = new Map();
-  const store = createStore(() => ({ revision: 0 }));
-  const notifySubscribers = () => store.setState(({ revision }) => ({ revision: revision + 1 }));
+  const store = createStore(() => ({ revision: 0, storeId: null, changes: null }));
+
+  function publishTableState(storeId, state, previousState) {
+    const changes = state.revision === previousState.revision ? [] : state.changes;
+    const isFirstCompletion = state.syncedAt && !previousState.syncedAt;
+    store.setState(({ revision }) => ({
+      revision: revision + 1,
+      storeId,
+      changes: isFirstCompletion ? null : changes,
+    }));
+  }
 
   // Tables open on first use, because an owner can add a store at any time.
   function openTable(storeId) {
@@ -18,7 +30,7 @@ export function createStockLevels({ api, files, filePrefix, reportError }) {
         getId: (level) => level.productId,
         reportError,
       });
-      table.store.subscribe(notifySubscribers);
+      table.store.subscribe((state, previousState) => publishTableState(storeId, state, previousState));
       tablesByStoreId.set(storeId, { ...table, loading: table.load() });
     }
     return tablesByStoreId.get(storeId);
@@ -41,20 +53,5 @@ export function createStockLevels({ api, files, filePrefix, reportError }) {
 
     /** Returns the error of the store's last sync, or null when it succeeded. */
     getSyncError: (storeId) => tablesByStoreId.get(storeId)?.store.getState().syncError ?? null,
-
-    /**
-     * Returns a selector of `store` for a compute function that scans the catalog. It runs compute once
-     * for each revision, and keeps returning the previous result while isEqual(previous, next) holds.
-     */
-    createSelector(compute, isEqual = Object.is) {
-      let cache = null;
-      return function selectResult({ revision }) {
-        if (cache?.revision !== revision) {
-          const result = compute();
-          cache = { revision, result: cache && isEqual(cache.result, result) ? cache.result : result };
-        }
-        return cache.result;
-      };
-    },
   };
 }

@@ -11,11 +11,12 @@ const isPage = (page) => page.items.every(Boolean) && typeof page.cursor === 'st
 /**
  * Keeps a copy of a server table that syncs by cursor. On disk it is a log with one page
  * on each line, so a small change appends a line and never rewrites the file.
- * `onChange` receives `{ previous, next }` for each changed row, or null after a reset.
+ * `onChange` receives `{ previous, next }` for each changed row, or null after loading and after a reset.
+ * The store's `changes` is the same value, and belongs to its current `revision`.
  */
 export function createSyncedTable({ fileName, files, fetchPage, getId, onChange, reportError }) {
   const rowsById = new Map();
-  const store = createStore(() => ({ revision: 0, syncedAt: null, syncError: null }));
+  const store = createStore(() => ({ revision: 0, changes: null, syncedAt: null, syncError: null }));
   let cursor;
   let isFileCurrent = true;
 
@@ -23,17 +24,22 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
     if (page.reset) {
       rowsById.clear();
     }
-    const changes = [];
-    for (const next of page.items) {
-      changes.push({ previous: rowsById.get(getId(next)), next });
-      rowsById.set(getId(next), next);
-    }
-    for (const id of page.deletedIds ?? []) {
-      changes.push({ previous: rowsById.get(id) });
-      rowsById.delete(id);
-    }
+    page.items.forEach((row) => rowsById.set(getId(row), row));
+    page.deletedIds?.forEach((id) => rowsById.delete(id));
     cursor = page.cursor;
-    return page.reset ? null : changes;
+  }
+
+  /** Returns what applying page will change. A page names each row once. */
+  function listChanges(page) {
+    return [
+      ...page.items.map((next) => ({ previous: rowsById.get(getId(next)), next })),
+      ...(page.deletedIds ?? []).map((id) => ({ previous: rowsById.get(id) })),
+    ];
+  }
+
+  function publishChanges(changes, status) {
+    onChange?.(changes);
+    store.setState(({ revision }) => ({ ...status, revision: revision + 1, changes }));
   }
 
   async function savePage(page) {
@@ -77,7 +83,7 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
       syncedAt = page.syncedAt;
     }
     isFileCurrent &&= loggedRowCount - rowsById.size < MAX_SUPERSEDED_ROWS;
-    store.setState({ syncedAt });
+    publishChanges(null, { syncedAt });
   }
 
   async function fetchNextPage() {
@@ -94,14 +100,14 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
 
   async function pullPage() {
     const page = await fetchNextPage();
-    const changes = applyPage(page);
-    const hasChanged = changes?.length !== 0;
-    if (hasChanged) {
-      onChange?.(changes);
+    const changes = page.reset ? null : listChanges(page);
+    applyPage(page);
+    const syncedAt = page.hasMore ? store.getState().syncedAt : new Date().toISOString();
+    if (changes?.length === 0) {
+      store.setState({ syncedAt, syncError: null });
+    } else {
+      publishChanges(changes, { syncedAt, syncError: null });
     }
-    const { revision, syncedAt: previousSyncedAt } = store.getState();
-    const syncedAt = page.hasMore ? previousSyncedAt : new Date().toISOString();
-    store.setState({ revision: revision + Number(hasChanged), syncedAt, syncError: null });
     await savePage({ ...page, syncedAt });
     return page.hasMore;
   }

@@ -16,7 +16,7 @@ export function parseScaleLabel(barcode, scaleLabels) {
 
 /** Returns the product whose SKU or barcode is itemCode, or else itemCode without its leading zeros. */
 function findByItemCode(itemCode, catalog) {
-  const findByCode = (code) => catalog.search(code).find(({ sku }) => sku === code) ?? catalog.findByBarcode(code);
+  const findByCode = (code) => catalog.findBySku(code) ?? catalog.findByBarcode(code);
   return findByCode(itemCode) ?? findByCode(String(Number(itemCode)));
 }
 

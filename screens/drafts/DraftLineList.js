@@ -23,9 +23,9 @@ export function DraftLineList({ document, entry, summary, renderLine, isSpaced, 
   const { t } = useTranslation();
   const listRef = useRef(null);
   const [isScrolledDown, setIsScrolledDown] = useState(false);
-  const matches = useProductSearch(entry.query);
-  const lines = useMemo(() => [...document.lines].reverse(), [document.lines]);
   const isSearching = entry.query !== '';
+  const matches = useProductSearch(isSearching ? entry.query : null);
+  const lines = useMemo(() => [...document.lines].reverse(), [document.lines]);
 
   // Searching hides the summary, which would move the search box out of a scrolled list.
   useEffect(() => {

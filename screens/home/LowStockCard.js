@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CountCard } from './CountCard';
-import { useCatalogStatus, useProductSearch } from '../../hooks/useCatalog';
+import { useCatalogStatus } from '../../hooks/useCatalog';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useLowStockCounts } from '../../hooks/useStockLevels';
 
@@ -11,7 +11,7 @@ export function LowStockCard() {
   const navigation = useNavigation();
   const { filteredStores } = useSelectedStore();
   const { isLoading, error } = useCatalogStatus();
-  const { lowCount, soldOutCount } = useLowStockCounts(useProductSearch(''), filteredStores);
+  const { lowCount, soldOutCount } = useLowStockCounts(filteredStores);
 
   return (
     <CountCard

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
-import { useProductSearch } from '../../hooks/useCatalog';
 import { useFormat } from '../../hooks/useFormat';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useStockValue } from '../../hooks/useStockLevels';
@@ -14,7 +13,7 @@ export function StockValueCard() {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { filteredStores } = useSelectedStore();
-  const value = useStockValue(useProductSearch(''), filteredStores);
+  const value = useStockValue(filteredStores);
 
   return (
     <Card style={styles.card}>
