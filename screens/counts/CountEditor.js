@@ -2,25 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CountLineRow } from './CountLineRow';
-import { Banner } from '../../components/Banner';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useDraftActions } from '../../hooks/useDraft';
 import { DraftEditor } from '../drafts/DraftEditor';
 import { LineStepper } from '../drafts/LineStepper';
+import { RefusedScanBanner } from '../drafts/RefusedScanBanner';
 import { SummaryCard } from '../drafts/SummaryCard';
-import { useDraftEntry } from '../drafts/useDraftEntry';
-import { UnknownBarcodeBanner } from '../scanner/UnknownBarcodeBanner';
+import { useLineEntry } from '../drafts/useLineEntry';
 
 export function CountEditor({ draft, title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { edit } = useDraftActions(draft);
-  const entry = useDraftEntry({ edit, acceptsProduct: (product) => product.tracksStock });
+  const entry = useLineEntry({
+    onAdd: ({ id }, qtyDelta) => edit({ type: 'addQty', productId: id, qtyDelta }),
+    acceptsProduct: (product) => product.tracksStock,
+  });
   const count = draft.document;
   const otherScope = count.scope === 'full' ? 'partial' : 'full';
-  const { productId, barcode, rejectedProduct } = entry.lastEntry;
-  const lastLine = count.lines.find((line) => line.productId === productId);
+  const lastLine = count.lines.find((line) => line.productId === entry.lastEntry.productId);
 
   const summary = (
     <SummaryCard
@@ -36,8 +37,7 @@ export function CountEditor({ draft, title }) {
 
   const scanStatus = (
     <>
-      {barcode && <UnknownBarcodeBanner barcode={barcode} onCreate={entry.clearLastEntry} />}
-      {rejectedProduct && <Banner message={t('errors.stock_not_tracked', { productName: rejectedProduct.name })} />}
+      <RefusedScanBanner entry={entry} />
       {lastLine && (
         <Row
           icon="checkmark"
@@ -55,8 +55,8 @@ export function CountEditor({ draft, title }) {
       title={title}
       entry={entry}
       summary={summary}
-      renderLine={({ productId: id, name, unit, countedQty }) => (
-        <CountLineRow productId={id} name={name} unit={unit} countedQty={countedQty} onEdit={edit} />
+      renderLine={({ productId, name, unit, countedQty }) => (
+        <CountLineRow productId={productId} name={name} unit={unit} countedQty={countedQty} onEdit={edit} />
       )}
       getLineQty={(line) => line.countedQty}
       emptyNotice={{ title: t('counts.noLines.title'), message: t('counts.noLines.message') }}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
+import { StoreField } from '../../components/StoreField';
 import { useAction } from '../../hooks/useAction';
 import { useCreateStockCount } from '../../hooks/useDrafts';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
-import { StoreField } from '../drafts/StoreField';
 
 const SCOPES = [
   { scope: 'partial', icon: 'albums-outline', tone: 'violet' },

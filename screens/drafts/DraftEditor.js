@@ -30,7 +30,7 @@ function getSaveStateKey({ operations, isSaved }) {
 
 /**
  * The screen of an open receipt or count: its lines, scanning, saving and discarding. `entry` comes from
- * useDraftEntry, `mainAction` holds Button props, and the remaining props are those of DraftLineList.
+ * useLineEntry, `mainAction` holds Button props, and the remaining props are those of DraftLineList.
  */
 export function DraftEditor(props) {
   const { draft, title, entry, getLineQty, summary, total, mainAction, menuAction, scanStatus, children, ...list } =

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '../../components/SelectField';
+import { StoreField } from '../../components/StoreField';
 import { useAccount } from '../../hooks/useAccount';
 
 const DECIMAL_SEPARATORS = ['point', 'comma'];
@@ -12,9 +13,8 @@ export function ImportSettings({ preview, settings, onChange }) {
   return (
     <>
       {stores.length > 1 && (
-        <SelectField
+        <StoreField
           label={t('import.settings.store')}
-          options={stores.map(({ id, name, city }) => ({ value: id, label: name, detail: city }))}
           value={settings.storeId}
           onChange={(storeId) => onChange({ storeId })}
         />

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { SupplierFields, supplierSchema } from './SupplierFields';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { StoreField } from '../../components/StoreField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCreateReceipt } from '../../hooks/useDrafts';
 import { useForm } from '../../hooks/useForm';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
-import { StoreField } from '../drafts/StoreField';
 
 export function NewReceiptScreen({ navigation }) {
   const { t } = useTranslation();

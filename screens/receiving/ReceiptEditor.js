@@ -16,13 +16,16 @@ import { useFormat } from '../../hooks/useFormat';
 import { useBarcodeResolution } from '../../hooks/useReceipts';
 import { getTotalCost } from '../../utils/receipt';
 import { DraftEditor } from '../drafts/DraftEditor';
-import { useDraftEntry } from '../drafts/useDraftEntry';
+import { useLineEntry } from '../drafts/useLineEntry';
 
 export function ReceiptEditor({ draft, title }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { edit } = useDraftActions(draft);
-  const entry = useDraftEntry({ edit, keepsUnknownBarcodes: true });
+  const entry = useLineEntry({
+    onAdd: ({ id }, qtyDelta) => edit({ type: 'addQty', productId: id, qtyDelta }),
+    onUnknownBarcode: (barcode) => edit({ type: 'addQty', barcode, qtyDelta: 1 }),
+  });
   const posting = usePosting(draft);
   const [lineForm, setLineForm] = useState(null);
   const [barcodeToResolve, setBarcodeToResolve] = useState(null);

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProductSearchResults } from '../../components/ProductSearchResults';
+import { ProductPickerSheet } from '../../components/ProductPickerSheet';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { SearchBar } from '../../components/SearchBar';
 import { Sheet } from '../../components/Sheet';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useServices';
@@ -17,10 +16,9 @@ export function UnknownBarcodeSheet({ barcode, storeId, onEdit, onClose }) {
   const isOnline = useIsOnline();
   const canCreate = useAccount().can('manageProducts') && isOnline;
   const [isChoosing, setIsChoosing] = useState(false);
-  const [query, setQuery] = useState('');
 
-  function editAndClose(edit) {
-    onEdit({ ...edit, barcode });
+  function removeLine() {
+    onEdit({ type: 'removeLine', barcode });
     onClose();
   }
 
@@ -31,14 +29,12 @@ export function UnknownBarcodeSheet({ barcode, storeId, onEdit, onClose }) {
 
   if (isChoosing) {
     return (
-      <Sheet title={t('receiving.unknown.chooseTitle')} isFullHeight onClose={onClose}>
-        <SearchBar value={query} onChangeText={setQuery} placeholder={t('common.nameOrBarcode')} autoFocus />
-        <ProductSearchResults
-          query={query}
-          storeId={storeId}
-          onSelect={({ id }) => editAndClose({ type: 'resolveBarcode', productId: id })}
-        />
-      </Sheet>
+      <ProductPickerSheet
+        title={t('receiving.unknown.chooseTitle')}
+        storeId={storeId}
+        onSelect={({ id }) => onEdit({ type: 'resolveBarcode', barcode, productId: id })}
+        onClose={onClose}
+      />
     );
   }
   return (
@@ -59,12 +55,7 @@ export function UnknownBarcodeSheet({ barcode, storeId, onEdit, onClose }) {
           subtitle={t('receiving.unknown.chooseHint')}
           onPress={() => setIsChoosing(true)}
         />
-        <Row
-          icon="trash-outline"
-          tone="red"
-          title={t('receiving.line.remove')}
-          onPress={() => editAndClose({ type: 'removeLine' })}
-        />
+        <Row icon="trash-outline" tone="red" title={t('receiving.line.remove')} onPress={removeLine} />
       </RowGroup>
     </Sheet>
   );

@@ -11,7 +11,7 @@ import { FieldFrame } from '../../components/FieldFrame';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { SelectField } from '../../components/SelectField';
+import { StoreField } from '../../components/StoreField';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
@@ -69,13 +69,7 @@ export function AdjustmentForm({ product, initialStoreId, onSaved }) {
       footer={<Button label={t('stock.adjustment.save')} onPress={form.submit} isBusy={form.isSubmitting} />}
     >
       <AdjustmentPreview product={product} storeId={values.storeId} qtyDelta={getDelta(values)} />
-      {stores.length > 1 && (
-        <SelectField
-          label={t('common.store')}
-          options={stores.map((store) => ({ value: store.id, label: store.name }))}
-          {...form.bindChoice('storeId')}
-        />
-      )}
+      {stores.length > 1 && <StoreField {...form.bindChoice('storeId')} />}
       <FieldFrame label={t('stock.adjustment.reason')}>
         <View role="radiogroup" style={styles.reasons}>
           {Object.entries(ICONS_BY_REASON).map(([reason, icon]) => (

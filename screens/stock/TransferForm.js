@@ -1,10 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TransferLineRow } from './TransferLineRow';
 import { TransferReviewSheet } from './TransferReviewSheet';
-import { TransferScanner } from './TransferScanner';
 import { TransferSearchResults } from './TransferSearchResults';
 import { TransferStores } from './TransferStores';
 import { useTransferLines } from './useTransferLines';
@@ -18,6 +17,9 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useStockActions } from '../../hooks/useStockControl';
 import { useToast } from '../../hooks/useToast';
+import { RefusedScanBanner } from '../drafts/RefusedScanBanner';
+import { useLineEntry } from '../drafts/useLineEntry';
+import { Scanner } from '../scanner/Scanner';
 
 const getLineKey = (line) => line.product.id;
 
@@ -31,21 +33,20 @@ export function TransferForm({ initialStoreId, initialProduct, onSaved }) {
     fromStoreId: initialStoreId,
     toStoreId: stores.find((store) => store.id !== initialStoreId).id,
   });
-  const [query, setQuery] = useState('');
-  const [isScanning, setIsScanning] = useState(false);
   const [isReviewing, setIsReviewing] = useState(false);
-  const entry = useTransferLines(initialProduct);
-  const { lines, addProduct, setQuantity, productToMeasure } = entry;
+  const startsWithPiece = initialProduct?.unit === 'pcs';
+  const { lines, addQuantity, setQuantity } = useTransferLines(startsWithPiece ? initialProduct : undefined);
+  const entry = useLineEntry({
+    onAdd: addQuantity,
+    acceptsProduct: (product) => product.tracksStock,
+    initialProductToMeasure: startsWithPiece ? undefined : initialProduct,
+  });
+  const { query, productToMeasure } = entry;
+  const lastLine = lines.find(({ product }) => product.id === entry.lastEntry.productId);
   const { fromStoreId } = storeIds;
   const allowExit = useDiscardGuard(lines.length > 0);
 
-  const addSearchResult = useCallback(
-    (product) => {
-      setQuery('');
-      addProduct(product);
-    },
-    [addProduct],
-  );
+  const renderLine = (line) => <TransferLineRow line={line} storeId={fromStoreId} onQuantityChange={setQuantity} />;
 
   async function saveTransfer(note) {
     await transferStock({
@@ -71,15 +72,17 @@ export function TransferForm({ initialStoreId, initialProduct, onSaved }) {
     <Screen title={t('destinations.Transfer')} hasList footer={query === '' && reviewButton}>
       <SearchBar
         value={query}
-        onChangeText={setQuery}
+        onChangeText={entry.setQuery}
         placeholder={t('stock.transfer.search')}
-        onScanPress={() => setIsScanning(true)}
+        submitBehavior="submit"
+        onSubmitEditing={entry.submitQuery}
+        onScanPress={entry.startScanning}
       />
       {query === '' ? (
         <List
           items={lines}
           getKey={getLineKey}
-          renderItem={(line) => <TransferLineRow line={line} storeId={fromStoreId} onQuantityChange={setQuantity} />}
+          renderItem={renderLine}
           header={<TransferStores value={storeIds} onChange={setStoreIds} />}
           emptyState={
             <EmptyState
@@ -90,9 +93,16 @@ export function TransferForm({ initialStoreId, initialProduct, onSaved }) {
           }
         />
       ) : (
-        <TransferSearchResults query={query} storeId={fromStoreId} onSelect={addSearchResult} />
+        <TransferSearchResults query={query} storeId={fromStoreId} onSelect={entry.addProduct} />
       )}
-      {isScanning && <TransferScanner entry={entry} storeId={fromStoreId} onClose={() => setIsScanning(false)} />}
+      {entry.isScanning && (
+        <Scanner
+          onScan={entry.addBarcode}
+          onClose={entry.stopScanning}
+          status={lastLine ? renderLine(lastLine) : <RefusedScanBanner entry={entry} />}
+          action={<Button label={t('common.done')} onPress={entry.stopScanning} />}
+        />
+      )}
       {productToMeasure && (
         <QuantitySheet
           title={productToMeasure.name}

@@ -2,27 +2,18 @@ import { useCallback, useState } from 'react';
 
 import { addQuantities, MAX_QUANTITY } from '../../utils/quantity';
 
-/**
- * Holds the `{ product, qty }` lines of a transfer, the last added first. A product that is not
- * sold in pieces becomes `productToMeasure` until its quantity is typed.
- */
-export function useTransferLines(initialProduct) {
-  const isCounted = initialProduct?.unit === 'pcs';
-  const [lines, setLines] = useState(isCounted ? [{ product: initialProduct, qty: 1 }] : []);
-  const [productToMeasure, setProductToMeasure] = useState(isCounted ? undefined : initialProduct);
+/** Holds the `{ product, qty }` lines of a transfer, the last added first. firstProduct starts with one piece. */
+export function useTransferLines(firstProduct) {
+  const [lines, setLines] = useState(firstProduct ? [{ product: firstProduct, qty: 1 }] : []);
 
-  const addQuantity = useCallback((product, qty) => {
+  function addQuantity(product, qty) {
     setLines((current) => {
       const previousQty = current.find((line) => line.product.id === product.id)?.qty ?? 0;
       const otherLines = current.filter((line) => line.product.id !== product.id);
-      return [{ product, qty: Math.min(addQuantities(previousQty, qty), MAX_QUANTITY) }, ...otherLines];
+      const line = { product, qty: Math.min(addQuantities(previousQty, qty), MAX_QUANTITY) };
+      return line.qty > 0 ? [line, ...otherLines] : otherLines;
     });
-  }, []);
-
-  const addProduct = useCallback(
-    (product) => (product.unit === 'pcs' ? addQuantity(product, 1) : setProductToMeasure(product)),
-    [addQuantity],
-  );
+  }
 
   /** A qty of 0 removes the line. */
   const setQuantity = useCallback((productId, qty) => {
@@ -31,12 +22,5 @@ export function useTransferLines(initialProduct) {
     );
   }, []);
 
-  return {
-    lines,
-    addProduct,
-    setQuantity,
-    productToMeasure,
-    addMeasuredQuantity: (qty) => qty > 0 && addQuantity(productToMeasure, qty),
-    cancelMeasuring: () => setProductToMeasure(undefined),
-  };
+  return { lines, addQuantity, setQuantity };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STORE } from '../../support/builders';
 import { press, type } from '../../support/renderApp';
@@ -33,6 +33,15 @@ test('a product added by search and by scan is one line', async () => {
   expect(server.listBodies('POST /stock-transfers')).toMatchObject([
     { fromStoreId: STORE.id, toStoreId: RIVERSIDE.id, lines: [{ productId: milk.id, qty: 2 }] },
   ]);
+});
+
+test('a barcode typed by a hardware scanner adds its product', async () => {
+  await openTransfer();
+  await type('Add a product', 'MILK-1');
+
+  fireEvent(screen.getByLabelText('Add a product'), 'submitEditing');
+
+  expect(await screen.findByRole('button', { name: 'Quantity of Milk: 1' })).toBeOnTheScreen();
 });
 
 test('a product sold by weight asks for its weight', async () => {

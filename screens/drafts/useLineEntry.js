@@ -1,39 +1,43 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useFindByBarcode } from '../../hooks/useCatalog';
 import { hasValidCheckDigit } from '../../utils/barcode';
 
 /**
- * Turns scans and searches into addQty edits. A scanned piece adds 1; a measured or searched product asks
- * for its quantity first. `lastEntry` is the outcome of the latest one: `{ productId }`,
- * `{ barcode }` when no product has it, or `{ rejectedProduct }` when acceptsProduct refused it.
+ * Turns scans and searches into calls of onAdd(product, qty). A scanned piece adds 1; a measured or selected
+ * product is `productToMeasure` until its quantity is typed. `lastEntry` is the outcome of the latest one:
+ * `{ productId }`, `{ barcode }` when no product has it, or `{ rejectedProduct }` when acceptsProduct refused it.
  */
-export function useDraftEntry({ edit, keepsUnknownBarcodes = false, acceptsProduct = () => true }) {
+export function useLineEntry({ onAdd, onUnknownBarcode, acceptsProduct = () => true, initialProductToMeasure }) {
   const findByBarcode = useFindByBarcode();
   const [query, setQuery] = useState('');
   const [isScanning, setIsScanning] = useState(false);
-  const [productToMeasure, setProductToMeasure] = useState(null);
+  const [productToMeasure, setProductToMeasure] = useState(initialProductToMeasure);
   const [lastEntry, setLastEntry] = useState({});
 
-  function addQuantity(product, qtyDelta) {
-    edit({ type: 'addQty', productId: product.id, qtyDelta });
+  function addQuantity(product, qty) {
+    onAdd(product, qty);
     setLastEntry({ productId: product.id });
     setQuery('');
+  }
+
+  function addProduct(product) {
+    if (product.unit === 'pcs') {
+      addQuantity(product, 1);
+    } else {
+      setProductToMeasure(product);
+    }
   }
 
   function addBarcode(barcode) {
     const product = findByBarcode(barcode);
     if (!product) {
       setLastEntry({ barcode });
-      if (keepsUnknownBarcodes) {
-        edit({ type: 'addQty', barcode, qtyDelta: 1 });
-      }
+      onUnknownBarcode?.(barcode);
     } else if (!acceptsProduct(product)) {
       setLastEntry({ rejectedProduct: product });
-    } else if (product.unit === 'pcs') {
-      addQuantity(product, 1);
     } else {
-      setProductToMeasure(product);
+      addProduct(product);
     }
   }
 
@@ -42,12 +46,13 @@ export function useDraftEntry({ edit, keepsUnknownBarcodes = false, acceptsProdu
     setQuery,
     acceptsProduct,
     addBarcode,
+    addProduct,
     lastEntry,
     isScanning,
     productToMeasure,
-    selectProduct: useCallback((product) => setProductToMeasure(product), []),
+    selectProduct: setProductToMeasure,
     addMeasuredQuantity: (qty) => addQuantity(productToMeasure, qty),
-    cancelMeasuring: () => setProductToMeasure(null),
+    cancelMeasuring: () => setProductToMeasure(undefined),
     clearLastEntry: () => setLastEntry({}),
     stopScanning: () => setIsScanning(false),
 
@@ -60,7 +65,7 @@ export function useDraftEntry({ edit, keepsUnknownBarcodes = false, acceptsProdu
     submitQuery() {
       const text = query.trim();
       const product = findByBarcode(text);
-      if (product ? acceptsProduct(product) : keepsUnknownBarcodes && hasValidCheckDigit(text)) {
+      if (product ? acceptsProduct(product) : onUnknownBarcode && hasValidCheckDigit(text)) {
         setQuery('');
         addBarcode(text);
       }
