@@ -13,6 +13,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { layout, spacing } from '../../theme';
 import { getTaxRate } from '../../utils/pricing';
 
+// A longer price does not fit beside its label in the large type on a 320-point screen.
+const MAX_LARGE_PRICE_LENGTH = 11;
+
 /** A product's photo, name and prices. */
 export function ProductCard({ product }) {
   const { t } = useTranslation();
@@ -20,6 +23,7 @@ export function ProductCard({ product }) {
   const { formatPercent, formatQuantity, formatUnitPrice } = useFormat();
   const hasTax = useHasTax();
   const { name, photoId, sku, category, unit, asksPrice } = product;
+  const price = asksPrice ? t('common.askedPrice') : formatUnitPrice(product.salePrice, unit);
 
   return (
     <Card>
@@ -41,8 +45,8 @@ export function ProductCard({ product }) {
       <Divider />
       <FigureRow
         label={t('products.salePrice')}
-        value={asksPrice ? t('common.askedPrice') : formatUnitPrice(product.salePrice, unit)}
-        isTotal={!asksPrice}
+        value={price}
+        isTotal={!asksPrice && price.length <= MAX_LARGE_PRICE_LENGTH}
       />
       {product.purchasePrice > 0 && (
         <FigureRow label={t('products.purchasePrice')} value={formatUnitPrice(product.purchasePrice, unit)} />
