@@ -40,7 +40,6 @@ export function CheckoutScanner({ cart, entry, onClose }) {
     <Scanner
       onScan={entry.addBarcode}
       onClose={close}
-      isPaused={Boolean(entry.incompleteLine)}
       status={status}
       action={<Button label={t('checkout.doneScanning', { total: formatMoney(total) })} onPress={close} />}
     />

@@ -11,6 +11,7 @@ import { FormField } from '../../components/FormField';
 import { PhoneField } from '../../components/PhoneField';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { StoreField } from '../../components/StoreField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -21,7 +22,6 @@ import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useIsOnline } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { getLinesTotal } from '../../utils/sale';
-import { StoreField } from '../drafts/StoreField';
 
 /** Edits the `order` param, or places a new order. */
 export function OrderEditorScreen({ navigation, route }) {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { OrderScanner } from './OrderScanner';
-import { ProductPickerSheet } from './ProductPickerSheet';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/FieldFrame';
 import { LineRow } from '../../components/LineRow';
+import { ProductPickerSheet } from '../../components/ProductPickerSheet';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../hooks/useAccount';
 import { layout, spacing } from '../../theme';
@@ -69,16 +69,15 @@ export function OrderLinesField({ storeId, value: lines, error, onChange }) {
         </View>
       </View>
       {entryMethod === 'search' && (
-        <ProductPickerSheet storeId={storeId} onSelect={selectProduct} onClose={closeEntry} />
-      )}
-      {entryMethod === 'scan' && (
-        <OrderScanner
-          lines={lines}
-          isPaused={Boolean(pendingProduct)}
+        <ProductPickerSheet
+          title={t('orders.editor.addProduct')}
+          storeId={storeId}
           onSelect={selectProduct}
-          onQuantityChange={setQuantity}
           onClose={closeEntry}
         />
+      )}
+      {entryMethod === 'scan' && (
+        <OrderScanner lines={lines} onSelect={selectProduct} onQuantityChange={setQuantity} onClose={closeEntry} />
       )}
       {pendingProduct && (
         <LineDetailsSheet

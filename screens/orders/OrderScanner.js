@@ -9,7 +9,7 @@ import { Scanner } from '../scanner/Scanner';
 import { UnknownBarcodeBanner } from '../scanner/UnknownBarcodeBanner';
 
 /** Scans continuously, calls onSelect with each product that is on sale, and shows what the last scan did. */
-export function OrderScanner({ lines, isPaused, onSelect, onQuantityChange, onClose }) {
+export function OrderScanner({ lines, onSelect, onQuantityChange, onClose }) {
   const { t } = useTranslation();
   const findByBarcode = useFindByBarcode();
   const [{ barcode, product }, setLastScan] = useState({});
@@ -35,7 +35,6 @@ export function OrderScanner({ lines, isPaused, onSelect, onQuantityChange, onCl
     <Scanner
       onScan={handleScan}
       onClose={onClose}
-      isPaused={isPaused}
       status={status}
       action={<Button label={t('common.done')} onPress={onClose} />}
     />

@@ -23,10 +23,10 @@ const getTopOverlayId = () => [...overlayStore.getState().contentsById.keys()].a
 
 /**
  * The full-screen scanner, open while it is mounted. It calls onScan for every new barcode until its
- * owner unmounts it. `status` and `action` go above and below manual entry. With `isPaused`, or
- * under a sheet, it ignores the camera. It hides while another screen is in front, and returns with its own.
+ * owner unmounts it. `status` and `action` go above and below manual entry. Under a sheet, it
+ * ignores the camera. It hides while another screen is in front, and returns with its own.
  */
-export function Scanner({ onScan, onClose, isPaused = false, status, action }) {
+export function Scanner({ onScan, onClose, status, action }) {
   const { t } = useTranslation();
   const { camera, haptics } = useDevice();
   const { top } = useSafeAreaInsets();
@@ -44,8 +44,8 @@ export function Scanner({ onScan, onClose, isPaused = false, status, action }) {
   function handleFrame(frame) {
     // A scan under a quantity sheet would change the line that the typed quantity applies to.
     const isCovered = getTopOverlayId() !== overlayId.current;
-    // The filter also sees paused frames, so a barcode that stayed in view does not count again.
-    if (isNewScan(frame, Date.now()) && !isPaused && !isCovered) {
+    // The filter also sees the ignored frames, so a barcode that stayed in view does not count again.
+    if (isNewScan(frame, Date.now()) && !isCovered) {
       haptics.signalSelection();
       onScan(frame.data);
     }
