@@ -1,8 +1,9 @@
 import { listStockLevels, stores } from './catalog';
 import { filterOrders } from './orders';
 import { getToday, listSales, listSalesInRange, productsById } from './sales';
-import { sellers } from './sales.json';
+import { findHandOverSeller } from './staff';
 import { listMovements } from './stock';
+import { i18n } from '../locales';
 import { getPresetRange, getPreviousRange } from '../utils/dateRange';
 import { listDates, toLocalDate } from '../utils/dates';
 import { sumBy, toThousandths } from '../utils/decimal';
@@ -10,7 +11,7 @@ import { sumBy, toThousandths } from '../utils/decimal';
 const TOP_PRODUCT_COUNT = 10;
 const DASHBOARD_PRODUCT_COUNT = 5;
 const LAST_RECEIPT_COUNT = 5;
-const SUPPLIER = 'City Wholesale';
+const SUPPLIER = i18n.t('sample.supplier');
 
 const sumTotals = (records) => sumBy(records, (record) => record.total);
 const sumQuantities = (lines) => sumBy(lines, (line) => toThousandths(line.qty)) / 1000;
@@ -63,9 +64,6 @@ function listOrdersPaidElsewhere({ from, to, storeId }) {
   });
 }
 
-// The first seller of each store hands its orders over.
-const getHandOverMembershipId = (order) => sellers.find((seller) => seller.storeId === order.storeId).membershipId;
-
 function summarizeCashier(membershipId, sales, orders) {
   return {
     membershipId,
@@ -75,7 +73,7 @@ function summarizeCashier(membershipId, sales, orders) {
     refunds: sumRefunds(sales),
     discounts: sumDiscounts(sales),
     markedSaleCount: sales.filter((sale) => sale.marks.length > 0).length,
-    paidElsewhere: sumTotals(orders.filter((order) => getHandOverMembershipId(order) === membershipId)),
+    paidElsewhere: sumTotals(orders.filter((order) => findHandOverSeller(order).membershipId === membershipId)),
   };
 }
 

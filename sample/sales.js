@@ -1,7 +1,9 @@
 import moment from 'moment-timezone';
 
 import { organization, products, stores } from './catalog';
-import { baskets, saleCountsByDaysAgo, sellers } from './sales.json';
+import { getPage } from './paging';
+import { baskets, saleCountsByDaysAgo } from './sales.json';
+import { sellers } from './staff';
 import { addDays, countDays, toLocalDate } from '../utils/dates';
 import { prorate, sumBy } from '../utils/decimal';
 import { getTaxRate, multiplyPrice, priceLine } from '../utils/pricing';
@@ -16,7 +18,6 @@ const DISCOUNT_PERCENTAGE = 10;
 const REFUND_INTERVAL = 47;
 const SPLIT_INTERVAL = 29;
 const BANKNOTE = 500;
-const PAGE_SIZE = 50;
 
 export const productsById = new Map(products.map((product) => [product.id, product]));
 
@@ -144,15 +145,12 @@ function toListItem({ id, number, storeId, total, method, marks, localDate, crea
 }
 
 export const salesApi = {
-  async listSales({ isMarked, cashierMembershipId, cursor = '0', ...range }) {
+  async listSales({ isMarked, cashierMembershipId, cursor, ...range }) {
     const sales = listSalesInRange(range)
       .filter((sale) => !isMarked || sale.marks.length > 0)
       .filter((sale) => !cashierMembershipId || sale.cashierMembershipId === cashierMembershipId);
-    const end = Number(cursor) + PAGE_SIZE;
-    return {
-      items: sales.slice(Number(cursor), end).map(toListItem),
-      nextCursor: end < sales.length ? String(end) : undefined,
-    };
+    const page = getPage(sales, cursor);
+    return { ...page, items: page.items.map(toListItem) };
   },
 
   async getSale(id) {

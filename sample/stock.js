@@ -2,8 +2,10 @@ import moment from 'moment-timezone';
 
 import { listStockLevels, products, stores } from './catalog';
 import { filterOrders } from './orders';
+import { getPage } from './paging';
 import { getToday, listSales } from './sales';
 import { saleCountsByDaysAgo } from './sales.json';
+import { findHandOverSeller, STOCK_CLERK_NAME } from './staff';
 import { addDays } from '../utils/dates';
 import { addQuantities } from '../utils/quantity';
 import { formatSaleNumber } from '../utils/sale';
@@ -12,8 +14,6 @@ const DAY_COUNT = saleCountsByDaysAgo.length;
 const DELIVERY_INTERVAL_DAYS = 7;
 const LAST_DELIVERY_DAYS_AGO = 3;
 const DELIVERY_HOUR = 7;
-const STOCK_CLERK_NAME = 'Stock clerk';
-const PAGE_SIZE = 50;
 
 const toInstant = (daysAgo, hour) =>
   moment.tz(addDays(getToday(), -daysAgo), stores[0].timeZone).hour(hour).toISOString();
@@ -31,8 +31,9 @@ function describeSale({ id, cashierName, createdAt }) {
   return { kind: 'sale', documentNumber: formatSaleNumber(id), memberName: cashierName, occurredAt: createdAt };
 }
 
-function describeOrder({ number, statusChangedAt }) {
-  return { kind: 'order', documentNumber: String(number), memberName: STOCK_CLERK_NAME, occurredAt: statusChangedAt };
+function describeOrder(order) {
+  const memberName = findHandOverSeller(order).name;
+  return { kind: 'order', documentNumber: String(order.number), memberName, occurredAt: order.statusChangedAt };
 }
 
 /** Returns the store's weekly deliveries, without quantities. The stores' receipt numbers alternate. */
@@ -78,12 +79,5 @@ export function listMovements(storeId, productId) {
 }
 
 export const stockApi = {
-  async listStockMovements({ storeId, productId, cursor = '0' }) {
-    const movements = listMovements(storeId, productId);
-    const end = Number(cursor) + PAGE_SIZE;
-    return {
-      items: movements.slice(Number(cursor), end),
-      nextCursor: end < movements.length ? String(end) : undefined,
-    };
-  },
+  listStockMovements: async ({ storeId, productId, cursor }) => getPage(listMovements(storeId, productId), cursor),
 };

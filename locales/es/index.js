@@ -12,6 +12,7 @@ import products from './products.json';
 import receiving from './receiving.json';
 import register from './register.json';
 import sales from './sales.json';
+import sample from './sample.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
 import shared from './shared.json';
@@ -36,6 +37,7 @@ export const es = {
   receiving,
   register,
   sales,
+  sample,
   scanner,
   settings,
   shifts,
