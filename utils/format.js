@@ -1,11 +1,23 @@
 import moment from 'moment-timezone';
 
+import { toLocalDate } from './dates';
 import { toMajorUnits } from './money';
 
 const COMPACT_SCALES = Object.entries({ billion: 1e9, million: 1e6, thousand: 1e3 });
 
-/** Returns the functions that turn amounts, quantities and times into text for one locale and organization. */
-export function createFormatter({ locale, currency, currencyExponent, timeZone, t }) {
+/** Returns moment's pattern for the phone's clock, or for the language's own when uses24hourClock is unknown. */
+function getTimePattern(uses24hourClock) {
+  if (typeof uses24hourClock !== 'boolean') {
+    return 'LT';
+  }
+  return uses24hourClock ? 'HH:mm' : 'h:mm A';
+}
+
+/**
+ * Returns the functions that turn amounts, quantities and times into text for one locale and organization.
+ * Names of months and weekdays come from moment's global locale, which follows i18n.
+ */
+export function createFormatter({ locale, uses24hourClock, currency, currencyExponent, timeZone, t }) {
   // The exponent is passed in, because Intl's own differs from ISO 4217 for some currencies.
   const createCurrencyFormat = (fractionDigits) =>
     new Intl.NumberFormat(locale, {
@@ -17,6 +29,8 @@ export function createFormatter({ locale, currency, currencyExponent, timeZone, 
   const currencyFormat = createCurrencyFormat(currencyExponent);
   const wholeCurrencyFormat = createCurrencyFormat(0);
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const decimalSeparator = numberFormat.format(1.5).includes(',') ? ',' : '.';
+  const timePattern = getTimePattern(uses24hourClock);
 
   const formatMoney = (amount) => currencyFormat.format(toMajorUnits(amount, currencyExponent));
   const formatNumber = (value) => numberFormat.format(value);
@@ -38,18 +52,26 @@ export function createFormatter({ locale, currency, currencyExponent, timeZone, 
     return from === to ? formatDate(to, pattern) : `${formatDate(from, pattern)} – ${formatDate(to, pattern)}`;
   }
 
+  const formatTime = (instant, zone = timeZone) => moment.tz(instant, zone).format(timePattern);
+
+  function formatDateTime(instant, zone = timeZone) {
+    const date = formatDate(toLocalDate(instant, zone), 'short');
+    return t('format.dateTime', { date, time: formatTime(instant, zone) });
+  }
+
   return {
+    decimalSeparator,
     formatCompactAmount,
     formatDate,
     formatDateRange,
+    formatDateTime,
     formatMoney,
     formatNumber,
+    formatTime,
     formatWholeMoney: (amount) => wholeCurrencyFormat.format(toMajorUnits(amount, currencyExponent)),
     formatPercent: (percentage) => t('format.percent', { value: formatNumber(percentage) }),
     formatQuantity: (quantity, unit) => t(`format.quantity.${unit}`, { value: formatNumber(quantity) }),
     formatUnitPrice: (price, unit) => t(`format.unitPrice.${unit}`, { price: formatMoney(price) }),
-    formatTime: (instant, zone = timeZone) => moment.tz(instant, zone).format('LT'),
-    formatDateTime: (instant, zone = timeZone) => moment.tz(instant, zone).format(t('format.dateTime')),
     formatTimeAgo: (instant) => moment.min(moment(instant), moment()).fromNow(),
   };
 }
