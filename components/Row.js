@@ -10,7 +10,19 @@ import { Touchable } from './Touchable';
  * One line of a RowGroup or List: an icon tile or `leading`, a title with a subtitle, then `value` or
  * `trailing`. With onPress it is a button, and shows a chevron unless `trailing` is given.
  */
-export function Row({ icon, tone, leading, title, subtitle, subtitleColor, value, trailing, onPress, ...props }) {
+export function Row({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  subtitleColor,
+  maxSubtitleLines,
+  value,
+  trailing,
+  onPress,
+  ...props
+}) {
   const Container = onPress ? Touchable : View;
   return (
     <Container {...(onPress && { onPress })} style={styles.row} {...props}>
@@ -20,7 +32,12 @@ export function Row({ icon, tone, leading, title, subtitle, subtitleColor, value
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant={subtitleColor ? 'chip' : 'caption'} color={subtitleColor} isSecondary>
+          <Text
+            variant={subtitleColor ? 'chip' : 'caption'}
+            color={subtitleColor}
+            isSecondary
+            numberOfLines={maxSubtitleLines}
+          >
             {subtitle}
           </Text>
         )}

@@ -35,13 +35,17 @@ export const StockRow = memo(function StockRow({ product, storeId, onPress }) {
   const minimum =
     product.minStock > 0 && t('stock.minimum', { quantity: formatQuantity(product.minStock, product.unit) });
   const detail = product.active ? minimum : t('common.inactive');
-  const common = { leading: <Avatar name={product.name} photoId={product.photoId} />, title: product.name };
+  const rowProps = {
+    leading: <Avatar name={product.name} photoId={product.photoId} />,
+    title: product.name,
+    maxSubtitleLines: 2,
+  };
 
   if (stores.length === 1) {
     const [store] = stores;
     return (
       <Row
-        {...common}
+        {...rowProps}
         subtitle={[filteredStores.length > 1 && store.name, detail].filter(Boolean).join(' · ')}
         trailing={<StockPill product={product} storeId={store.id} />}
         onPress={() => onPress(product, store.id)}
@@ -53,7 +57,7 @@ export const StockRow = memo(function StockRow({ product, storeId, onPress }) {
   const worst = findWorstStatus(product, stores, quantities);
   return (
     <Row
-      {...common}
+      {...rowProps}
       subtitle={
         worst
           ? t(`stock.flaggedIn.${worst.status}`, { count: worst.stores.length, store: worst.stores[0].name })
