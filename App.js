@@ -7,10 +7,10 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import './locales';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { iconFont } from './components/Icon';
 import { ToastHost } from './components/ToastHost';
+import { useLanguageSync } from './hooks/useLanguage';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { fontFiles, layout } from './theme';
@@ -21,7 +21,8 @@ export function App({ services }) {
   const { reportError, session } = services;
   const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFont });
   const isRestored = useStore(session.store, (state) => state.isRestored);
-  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+  const isLanguageLoaded = useLanguageSync(services);
+  const isReady = isRestored && isLanguageLoaded && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
     session.restore().catch(reportError);

@@ -30,6 +30,14 @@ module.exports = {
     googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
   },
+  locales: {
+    es: {
+      ios: {
+        NSCameraUsageDescription: 'Tillory usa la cámara para escanear códigos de barras y tomar fotos de productos.',
+        NSPhotoLibraryUsageDescription: 'Tillory usa la foto que elijas como imagen de un producto.',
+      },
+    },
+  },
   plugins: [
     ['expo-splash-screen', { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR }],
     ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
@@ -39,7 +47,7 @@ module.exports = {
     ],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [require.resolve('./plugins/withAsyncStorageSize'), { sizeInMegabytes: 200 }],
     ...firebasePlugins,
   ],

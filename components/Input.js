@@ -1,17 +1,34 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useFormat } from '../hooks/useFormat';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme';
 import { Icon } from './Icon';
 
 /** A bordered text input without a visible label. `leading` and `trailing` sit inside the border. */
-export function Input({ label, icon, leading, trailing, hasError, onFocus, onBlur, style, inputStyle, ...props }) {
+export function Input({
+  label,
+  value,
+  icon,
+  leading,
+  trailing,
+  hasError,
+  onFocus,
+  onBlur,
+  style,
+  inputStyle,
+  ...props
+}) {
   const [isFocused, setIsFocused] = useState(false);
+  const format = useFormat();
+  // Forms prefill numbers with a point, and parse either separator.
+  const shownValue = props.inputMode === 'decimal' ? value.replace('.', format.decimalSeparator) : value;
   return (
     <View style={[inputFrameStyle, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {icon ? <Icon name={icon} color={colors.textSecondary} /> : leading}
       <TextInput
         aria-label={label}
+        value={shownValue}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
+import { getNumberLocale, i18n } from '../locales';
 import { colors } from '../theme';
 
 // The native pickers show an instant in the phone's zone. Noon exists on every day, unlike midnight.
@@ -16,6 +17,9 @@ export function DateDialog({ value, maxDate, onChange, onDismiss }) {
       mode: 'date',
       value: toInstant(value),
       maximumDate: toInstant(maxDate),
+      // The calendar itself follows Android's language for the app, which JavaScript cannot set.
+      positiveButton: { label: i18n.t('common.done') },
+      negativeButton: { label: i18n.t('common.cancel') },
       onValueChange(_event, instant) {
         onChange(toDate(instant));
         onDismiss();
@@ -38,6 +42,7 @@ export function InlineCalendar({ label, value, maxDate, onChange }) {
     <DateTimePicker
       mode="date"
       display="inline"
+      locale={getNumberLocale(i18n.language)}
       themeVariant="light"
       accentColor={colors.primary}
       accessibilityLabel={label}

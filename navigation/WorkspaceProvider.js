@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useCalendars } from 'expo-localization';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -57,9 +58,18 @@ function AccountProvider({ workspace, me, children }) {
 
   const { currency, currencyExponent } = account.organization;
   const [{ timeZone }] = account.stores;
+  const [{ uses24hourClock }] = useCalendars();
   const formatter = useMemo(
-    () => createFormatter({ locale: getNumberLocale(i18n.language), currency, currencyExponent, timeZone, t }),
-    [currency, currencyExponent, i18n.language, t, timeZone],
+    () =>
+      createFormatter({
+        locale: getNumberLocale(i18n.language),
+        uses24hourClock,
+        currency,
+        currencyExponent,
+        timeZone,
+        t,
+      }),
+    [currency, currencyExponent, i18n.language, t, timeZone, uses24hourClock],
   );
 
   return (

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { createApi } from '../api';
+import { createLanguageSelection } from './languageSelection';
 import { createQueryClient } from './queryClient';
 import { createSession } from './session';
 import { createHttpClient } from '../api/client';
@@ -37,5 +38,14 @@ export function createServices({ apiUrl, device }) {
   identifyUser(session.store.getState());
   session.store.subscribe(identifyUser);
 
-  return { apiUrl, api, connection, device, queryClient: createQueryClient(), reportError, session };
+  return {
+    apiUrl,
+    api,
+    connection,
+    device,
+    languageSelection: createLanguageSelection(),
+    queryClient: createQueryClient(),
+    reportError,
+    session,
+  };
 }

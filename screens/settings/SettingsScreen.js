@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LanguageRow } from './LanguageRow';
 import { MembershipRows } from './MembershipRows';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
@@ -41,6 +42,9 @@ export function SettingsScreen({ navigation }) {
         </RowGroup>
       )}
       {user && <MembershipRows />}
+      <RowGroup title={t('settings.groups.phone')}>
+        <LanguageRow />
+      </RowGroup>
       <RowGroup title={t('settings.account')}>
         {can('sell') && (
           <Row

@@ -18,10 +18,13 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }]),
-  getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
-}));
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [
+    { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' },
+  ]);
+  const getCalendars = () => [{ timeZone: 'Europe/Berlin', uses24hourClock: false }];
+  return { getCalendars, getLocales, useCalendars: getCalendars, useLocales: getLocales };
+});
 
 // Jest has no layout, so FlashList is told that it fills a phone screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
