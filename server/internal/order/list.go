@@ -85,7 +85,7 @@ func listFilterStatuses(filter schema.OrderFilter) []schema.OrderStatus {
 	return []schema.OrderStatus{schema.OrderStatus(filter)}
 }
 
-// Fewer digits occur in most phone numbers, and would bury the order with that number.
+// Fewer digits occur in most phone numbers, so their matches would outnumber the order with that number.
 const minPhoneSearchLength = 4
 
 var (

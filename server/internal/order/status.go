@@ -107,13 +107,7 @@ func (o *order) handOver(tx *gorm.DB, principal access.Principal, payment *schem
 	for index, line := range o.Lines {
 		movements[index] = stock.Movement{ProductID: line.ProductID, QuantityDelta: -line.Qty, OccurredAt: o.StatusChangedAt}
 	}
-	return stock.ApplyMovements(tx, stock.Document{
-		OrganizationID: o.OrganizationID,
-		StoreID:        o.StoreID,
-		Kind:           schema.MovementKindOrder,
-		ID:             o.ID,
-		MembershipID:   principal.MembershipID,
-	}, movements)
+	return stock.ApplyMovements(tx, stock.NewDocument(principal, o.StoreID, schema.MovementKindOrder, o.ID), movements)
 }
 
 func (o *order) isPaidBy(payment schema.SaleInput) bool {
