@@ -39,21 +39,15 @@ func (s *Shop) RefundFirstLine(sold schema.Sale, returnsToStock bool) {
 // PostDelivery posts a receipt of qty of productID from the supplier "Cocoa Ltd", with its document number "0042".
 func (s *Shop) PostDelivery(productID uuid.UUID, qty money.Decimal) schema.Receipt {
 	s.Server.t.Helper()
-	path, now := "/receipts/"+uuid.NewString(), s.Server.Clock.Now()
-	draft := Decode[schema.Receipt](s.Owner.Post(path+"/operations", schema.ReceiptOperations{
-		StoreID: s.StoreID,
-		Operations: []schema.ReceiptOperation{
-			{ID: uuid.New(), OccurredAt: now, Type: schema.ReceiptOperationTypeSetHeader, Supplier: new("Cocoa Ltd"), SupplierDocNo: new("0042")},
-			{ID: uuid.New(), OccurredAt: now, Type: schema.ReceiptOperationTypeAddQty, ProductID: &productID, QtyDelta: &qty},
-		},
-	}))
-	return Decode[schema.Receipt](s.Owner.Post(path+"/post", schema.DraftPosting{Version: draft.Version}))
+	header := s.BuildReceiptOperation(schema.ReceiptOperationTypeSetHeader)
+	header.Supplier, header.SupplierDocNo = new("Cocoa Ltd"), new("0042")
+	return s.PostNewReceipt(header, s.BuildReceiptScan(productID, qty))
 }
 
 // ReverseDelivery reverses a posted receipt, which leaves a new draft.
 func (s *Shop) ReverseDelivery(posted schema.Receipt) {
 	s.Server.t.Helper()
-	Decode[schema.Receipt](s.Owner.Post("/receipts/"+posted.ID.String()+"/reversal", schema.ReceiptReversal{DraftID: uuid.New()}))
+	Decode[schema.Receipt](s.SendReceiptReversal(posted.ID, uuid.New()))
 }
 
 // HandOverPaidElsewhere places an order of line for the customer "Ada", and hands it over without a sale.

@@ -109,6 +109,27 @@ func (s *Server) CountRows(table string) int {
 	return int(rowCount)
 }
 
+// BeginTransaction runs statement in a transaction, which holds its locks until the test commits it or ends.
+func (s *Server) BeginTransaction(statement string, args ...any) *gorm.DB {
+	s.t.Helper()
+	tx := s.DB.Begin()
+	s.t.Cleanup(func() { tx.Rollback() })
+	require.NoError(s.t, tx.Exec(statement, args...).Error)
+	return tx
+}
+
+// SendBlockedRequest calls send, commits tx once the request waits for one of its locks, and returns the response.
+func (s *Server) SendBlockedRequest(tx *gorm.DB, send func() Response) Response {
+	s.t.Helper()
+	responses := make(chan Response, 1)
+	go func() { responses <- send() }()
+	require.Eventually(s.t, func() bool {
+		return s.CountRows("(SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock') AS blocked") > 0
+	}, Timeout, pollInterval, "the request waits for no lock")
+	require.NoError(s.t, tx.Commit().Error)
+	return <-responses
+}
+
 // AttachServer returns a Server for a process that already listens at url. Only its clients and sockets work.
 func AttachServer(t testing.TB, url string) *Server {
 	return &Server{URL: url, t: t}

@@ -66,7 +66,7 @@ func (s *Server) ConnectShop() *Shop {
 	owner := s.createUserSession()
 	request := Decode[schema.ConnectionRequest](owner.Post("/connection-requests", BuildConnectionRequest()))
 	s.Exec("UPDATE connection_requests SET status = 'approved' WHERE id = ?", request.ID)
-	me := Decode[schema.Me](owner.Get("/me"))
+	me := owner.GetMe()
 	return &Shop{Server: s, OrganizationID: me.Organization.ID, StoreID: me.Stores[0].ID, Owner: Member{owner, me.Membership.ID}}
 }
 
@@ -108,6 +108,11 @@ func (s *Shop) AddMember(role schema.Role, storeID uuid.UUID) Member {
 		s.OrganizationID, session.MembershipID, session.UserID, role, role, session.UserID)
 	s.Server.Exec("INSERT INTO membership_stores VALUES (?, ?, ?)", s.OrganizationID, session.MembershipID, storeID)
 	return Member{s.Server.createSession(session), *session.MembershipID}
+}
+
+// ChangeCurrency corrects the organization's currency, as the owner.
+func (s *Shop) ChangeCurrency(currency string) Response {
+	return s.Owner.Patch("/organization", schema.OrganizationUpdate{Currency: &currency})
 }
 
 // BuildProduct returns a valid product that is sold by the piece and costs half of salePrice.

@@ -26,7 +26,7 @@ func TestSeededShop(t *testing.T) {
 	t.Run("each phone login has its role", func(t *testing.T) {
 		for _, login := range logins {
 			if login.phone != "" {
-				assert.Equal(t, login.role, test.Decode[schema.Me](server.SignIn(login.phone).Get("/me")).Membership.Role)
+				assert.Equal(t, login.role, server.SignIn(login.phone).GetMe().Membership.Role)
 			}
 		}
 	})
@@ -36,7 +36,7 @@ func TestSeededShop(t *testing.T) {
 			if login.pin != "" {
 				response := server.NewClient("").Post("/auth/cashier", schema.CashierCredentials{StoreCode: mainStreetCode, PIN: login.pin})
 				cashier := server.NewClient(test.Decode[schema.CashierSessionToken](response).Token)
-				assert.Equal(t, login.name, test.Decode[schema.Me](cashier.Get("/me")).Membership.DisplayName)
+				assert.Equal(t, login.name, cashier.GetMe().Membership.DisplayName)
 			}
 		}
 	})

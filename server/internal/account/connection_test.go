@@ -22,7 +22,7 @@ func TestApprovalConnectsTheExistingSession(t *testing.T) {
 
 	server.Exec("UPDATE connection_requests SET status = 'approved'")
 
-	me := test.Decode[schema.Me](user.Get("/me"))
+	me := user.GetMe()
 	require.Equal(t, schema.RoleOwner, me.Membership.Role)
 	require.Equal(t, "Corner Market", me.Organization.Name)
 	require.Equal(t, "Main Street", me.Stores[0].Name)
@@ -39,7 +39,7 @@ func TestRejectionShowsItsReason(t *testing.T) {
 
 	server.Exec("UPDATE connection_requests SET status = 'rejected', reject_reason = 'Not a shop'")
 
-	require.Equal(t, "Not a shop", test.Decode[schema.Me](user.Get("/me")).ConnectionRequest.RejectReason)
+	require.Equal(t, "Not a shop", user.GetMe().ConnectionRequest.RejectReason)
 }
 
 func TestRejectionNeedsAReason(t *testing.T) {
@@ -56,7 +56,7 @@ func TestRejectedRequestCanBeResubmitted(t *testing.T) {
 
 	user.Post("/connection-requests", test.BuildConnectionRequest()).RequireStatus(http.StatusCreated)
 
-	require.Equal(t, schema.ConnectionRequestStatusPending, test.Decode[schema.Me](user.Get("/me")).ConnectionRequest.Status)
+	require.Equal(t, schema.ConnectionRequestStatusPending, user.GetMe().ConnectionRequest.Status)
 }
 
 func TestDecisionIsFinal(t *testing.T) {

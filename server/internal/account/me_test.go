@@ -19,7 +19,7 @@ func TestMemberSeesOnlyAssignedStores(t *testing.T) {
 	shop := test.NewShop(t)
 	harbourID := shop.AddStore("Harbour", "Europe/Berlin")
 
-	me := test.Decode[schema.Me](shop.AddMember(schema.RoleManager, harbourID).Get("/me"))
+	me := shop.AddMember(schema.RoleManager, harbourID).GetMe()
 
 	require.Len(t, me.Stores, 1)
 	require.Equal(t, harbourID, me.Stores[0].ID)
@@ -29,6 +29,6 @@ func TestOnlyTheOwnerSeesStoreCodes(t *testing.T) {
 	shop := test.NewShop(t)
 	manager := shop.AddMember(schema.RoleManager, shop.StoreID)
 
-	require.Len(t, test.Decode[schema.Me](shop.Owner.Get("/me")).Stores[0].Code, 6)
-	require.Empty(t, test.Decode[schema.Me](manager.Get("/me")).Stores[0].Code)
+	require.Len(t, shop.Owner.GetMe().Stores[0].Code, 6)
+	require.Empty(t, manager.GetMe().Stores[0].Code)
 }

@@ -3,6 +3,7 @@ package api_test
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 	"io"
 	"net/http"
 	"net/http/httptest"
@@ -157,6 +158,19 @@ func TestCancelledRequestIsNotAnInternalError(t *testing.T) {
 	response := serveRequest(server, httptest.NewRequestWithContext(ctx, http.MethodGet, "/healthz", nil))
 
 	require.Equal(t, 499, response.Code)
+}
+
+func TestSaleThatExceedsItsDeadlineGetsRetryableStatus(t *testing.T) {
+	shop := test.NewShop(t)
+	body, err := json.Marshal(shop.BuildSale(test.BuildLine(shop.AddProduct(test.BuildProduct("Milk", 250)), money.One)))
+	require.NoError(t, err)
+	shop.Server.BeginTransaction("LOCK TABLE sales")
+	ctx, cancel := context.WithTimeout(t.Context(), 100*time.Millisecond)
+	defer cancel()
+
+	response := serveRequest(shop.Server, newSignedInRequest(shop.Owner.Client, http.MethodPost, "/sales", bytes.NewReader(body)).WithContext(ctx))
+
+	require.Equal(t, http.StatusServiceUnavailable, response.Code)
 }
 
 func TestPanicAnswersInternalErrorWithoutItsText(t *testing.T) {

@@ -23,7 +23,7 @@ func verifyCode(server *test.Server, code string) test.Response {
 }
 
 func TestNewNumberGetsAUserWithoutAStore(t *testing.T) {
-	me := test.Decode[schema.Me](test.NewServer(t).SignIn(phone).Get("/me"))
+	me := test.NewServer(t).SignIn(phone).GetMe()
 
 	require.Equal(t, phone, me.User.Phone)
 	require.Nil(t, me.Organization)
@@ -31,9 +31,9 @@ func TestNewNumberGetsAUserWithoutAStore(t *testing.T) {
 
 func TestKnownNumberSignsInToItsStore(t *testing.T) {
 	shop := test.NewShop(t)
-	ownerPhone := test.Decode[schema.Me](shop.Owner.Get("/me")).User.Phone
+	ownerPhone := shop.Owner.GetMe().User.Phone
 
-	me := test.Decode[schema.Me](shop.Server.SignIn(ownerPhone).Get("/me"))
+	me := shop.Server.SignIn(ownerPhone).GetMe()
 
 	require.Equal(t, shop.OrganizationID, me.Organization.ID)
 }

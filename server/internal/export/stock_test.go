@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"tillory/server/internal/money"
@@ -85,6 +86,20 @@ func TestStockFileImportsIntoAnotherShopUnchanged(t *testing.T) {
 
 	target.Owner.Upload(http.MethodPost, "/product-imports", file, map[string]string{"storeId": target.StoreID.String(), "dryRun": "false"}).
 		RequireStatus(http.StatusOK)
+
+	require.Equal(t, getSheet(t, source, "stock", "Stock"), getSheet(t, target, "stock", "Stock"))
+}
+
+func TestStockFileOfAllStoresImportsOneStoreAtATime(t *testing.T) {
+	source, line := newShopWithLine(t)
+	source.PostDelivery(*line.ProductID, 8*money.One)
+	source.SellAt(source.AddStore("Harbour", "Europe/Berlin"), "2026-03-01T12:00:00+01:00", line)
+	file := test.File{ContentType: "application/octet-stream", Content: source.Owner.Get("/exports/stock/file" + marchQuery).Body}
+	target := source.Server.ConnectShop()
+
+	for _, storeID := range []uuid.UUID{target.StoreID, target.AddStore("Harbour", "Europe/Berlin")} {
+		target.Owner.Upload(http.MethodPost, "/product-imports", file, map[string]string{"storeId": storeID.String()}).RequireStatus(http.StatusOK)
+	}
 
 	require.Equal(t, getSheet(t, source, "stock", "Stock"), getSheet(t, target, "stock", "Stock"))
 }

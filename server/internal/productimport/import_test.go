@@ -168,3 +168,14 @@ func TestManagerCannotImportIntoAnUnassignedStore(t *testing.T) {
 
 	shop.upload("Name,Price\nPen,2.50\n", false).RequireError(http.StatusForbidden, "forbidden")
 }
+
+func TestImportDuringWhichTheCurrencyChangesIsRefused(t *testing.T) {
+	shop := newImporter(t)
+	changeTx := shop.Server.BeginTransaction(`
+		WITH changed AS (UPDATE organizations SET currency = 'JPY', currency_exponent = 0 RETURNING id)
+		INSERT INTO organization_counters SELECT id, 'catalog_version', 1 FROM changed`)
+
+	response := shop.Server.SendBlockedRequest(changeTx, func() test.Response { return shop.upload("Name,Price\nTea,2.50", false) })
+
+	response.RequireError(http.StatusServiceUnavailable, "busy")
+}

@@ -87,6 +87,15 @@ func TestPostedCountKeepsTheReviewedDifferences(t *testing.T) {
 	require.Equal(t, draft.Lines, shop.postCount(draft).Lines)
 }
 
+func TestCurrencyChangeConvertsTheValueOfAPostedCount(t *testing.T) {
+	shop := newFixture(t)
+	posted := shop.postNewCount(shop.buildScan(shop.milk, 7*money.One))
+
+	shop.ChangeCurrency("KWD").RequireStatus(http.StatusOK)
+
+	require.EqualValues(t, -3000, test.Decode[schema.StockCount](shop.Owner.Get("/stock-counts/"+posted.ID.String())).DifferenceValue)
+}
+
 func TestParallelPostsCorrectOnce(t *testing.T) {
 	shop := newFixture(t)
 	draft := shop.editCount(uuid.New(), shop.buildScan(shop.milk, 7*money.One))

@@ -174,7 +174,7 @@ func TestEachRouteAnswersEachCallerAsTheAccessTableSays(t *testing.T) {
 		t.Run(route, func(t *testing.T) {
 			f := newFixture(t, test.NewServer(t))
 			for _, testCase := range f.listAccessCases(accessTable[route]) {
-				response := f.buildValidRequest(route, testCase.caller).send(t, testCase.caller.Client, route)
+				response := f.buildValidRequest(route, testCase.caller).send(testCase.caller.Client, route)
 
 				status := response.Status
 				if status < http.StatusMultipleChoices {

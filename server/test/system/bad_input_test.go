@@ -35,7 +35,7 @@ func TestBadInputNeverCausesAServerError(t *testing.T) {
 			f := newFixture(t, test.NewServer(t))
 			valid := f.buildValidRequest(route, f.Owner)
 			for _, mutation := range slices.Concat(listParameterMutations(operation), listContentMutations(t, operation, valid)) {
-				response := mutation.apply(valid).send(t, f.Owner.Client, route)
+				response := mutation.apply(valid).send(f.Owner.Client, route)
 
 				assertNoServerError(t, response, mutation.description)
 				// An accepted write uses up the request's ids and records.
@@ -76,12 +76,12 @@ func (f *fixture) replaceShopIfOwnerChanged() {
 func (f *fixture) assertStoredDataIsReadable() {
 	for _, route := range listRoutes() {
 		if strings.HasPrefix(route, "GET ") && !strings.Contains(route, "{") {
-			assertNoServerError(f.t, f.buildValidRequest(route, f.Owner).send(f.t, f.Owner.Client, route), route)
+			assertNoServerError(f.t, f.buildValidRequest(route, f.Owner).send(f.Owner.Client, route), route)
 		}
 	}
 	for _, dataSet := range []string{"sales", "stock", "receipts", "orders", "movements", "reorder"} {
 		export := request{pathValue: dataSet, query: f.buildPeriodQuery()}
-		assertNoServerError(f.t, export.send(f.t, f.Owner.Client, "GET /exports/{dataSet}"), "export of "+dataSet)
+		assertNoServerError(f.t, export.send(f.Owner.Client, "GET /exports/{dataSet}"), "export of "+dataSet)
 	}
 }
 

@@ -82,7 +82,7 @@ func (f *fixture) buildPhoto() []byte {
 
 func (f *fixture) addProductWithPhoto() schema.Product {
 	upload := request{pathValue: f.addProduct().ID.String(), file: f.buildPhoto()}
-	return test.Decode[schema.Product](upload.send(f.t, f.Owner.Client, "PUT /products/{id}/photo"))
+	return test.Decode[schema.Product](upload.send(f.Owner.Client, "PUT /products/{id}/photo"))
 }
 
 func (f *fixture) buildCashierInput() schema.MembershipInput {

@@ -1,15 +1,10 @@
 package system
 
 import (
-	"bytes"
 	"encoding/json"
-	"mime/multipart"
 	"net/url"
 	"regexp"
 	"strings"
-	"testing"
-
-	"github.com/stretchr/testify/require"
 
 	"tillory/server/test"
 )
@@ -27,11 +22,10 @@ type request struct {
 
 var pathParameterPattern = regexp.MustCompile(`\{\w+\}`)
 
-func (r request) send(t testing.TB, client *test.Client, route string) test.Response {
+func (r request) send(client *test.Client, route string) test.Response {
 	method, path := r.formatTarget(route)
 	if r.file != nil {
-		contentType, content := encodeMultipart(t, r.file, r.form)
-		return client.SendRaw(method, path, contentType, content)
+		return client.Upload(method, path, test.File{ContentType: "application/octet-stream", Content: r.file}, r.form)
 	}
 	if content, isRaw := r.body.(json.RawMessage); isRaw {
 		return client.SendRaw(method, path, "application/json", content)
@@ -47,18 +41,4 @@ func (r request) formatTarget(route string) (method, path string) {
 		query.Set(name, value)
 	}
 	return method, strings.TrimSuffix(path+"?"+query.Encode(), "?")
-}
-
-func encodeMultipart(t testing.TB, file []byte, form map[string]string) (contentType string, content []byte) {
-	var buffer bytes.Buffer
-	writer := multipart.NewWriter(&buffer)
-	for name, value := range form {
-		require.NoError(t, writer.WriteField(name, value))
-	}
-	part, err := writer.CreateFormFile("file", "upload")
-	require.NoError(t, err)
-	_, err = part.Write(file)
-	require.NoError(t, err)
-	require.NoError(t, writer.Close())
-	return writer.FormDataContentType(), buffer.Bytes()
 }

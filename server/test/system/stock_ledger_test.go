@@ -50,11 +50,12 @@ var operationsByKind = map[string]func(*stockWorkload, stockWrite){
 	"order, cancellation": func(w *stockWorkload, write stockWrite) {
 		w.orderThenChangeStatus(write, schema.OrderStatusChange{Status: schema.OrderStatusCancelled})
 	},
-	"receipt":    (*stockWorkload).receiveThenReverse,
-	"count":      (*stockWorkload).countThenPost,
-	"adjustment": (*stockWorkload).adjustStock,
-	"transfer":   (*stockWorkload).transferStock,
-	"import":     (*stockWorkload).importProducts,
+	"count, partial": func(w *stockWorkload, write stockWrite) { w.countThenPost(write, schema.StockCountScopePartial) },
+	"count, full":    func(w *stockWorkload, write stockWrite) { w.countThenPost(write, schema.StockCountScopeFull) },
+	"receipt":        (*stockWorkload).receiveThenReverse,
+	"adjustment":     (*stockWorkload).adjustStock,
+	"transfer":       (*stockWorkload).transferStock,
+	"import":         (*stockWorkload).importProducts,
 }
 
 var operationKinds = slices.Sorted(maps.Keys(operationsByKind))

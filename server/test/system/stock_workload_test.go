@@ -157,9 +157,9 @@ func (w *stockWorkload) orderThenChangeStatus(write stockWrite, change schema.Or
 	})
 }
 
-func (w *stockWorkload) countThenPost(write stockWrite) {
+func (w *stockWorkload) countThenPost(write stockWrite, scope schema.StockCountScope) {
 	operations := []schema.StockCountOperation{
-		{ID: uuid.New(), Type: schema.StockCountOperationTypeSetHeader, OccurredAt: write.occurredAt, Scope: new(schema.StockCountScopePartial)},
+		{ID: uuid.New(), Type: schema.StockCountOperationTypeSetHeader, OccurredAt: write.occurredAt, Scope: &scope},
 	}
 	for _, line := range write.lines {
 		operations = append(operations, schema.StockCountOperation{
@@ -171,8 +171,13 @@ func (w *stockWorkload) countThenPost(write stockWrite) {
 
 	w.addFollowUp(func(time.Time) {
 		w.post(path+"/post", schema.DraftPosting{Version: draft.Version})
-		for _, line := range write.lines {
-			w.model.recordCount(levelKey{write.storeID, line.ProductID}, line.Qty, write.occurredAt)
+		for _, product := range w.products {
+			key := levelKey{write.storeID, product.ID}
+			if index := slices.IndexFunc(write.lines, func(line schema.QuantityLine) bool { return line.ProductID == product.ID }); index >= 0 {
+				w.model.recordCount(key, write.lines[index].Qty, write.occurredAt)
+			} else if scope == schema.StockCountScopeFull {
+				w.model.recordCount(key, 0, write.occurredAt)
+			}
 		}
 	})
 }
@@ -198,7 +203,7 @@ func (w *stockWorkload) importProducts(write stockWrite) {
 		file = fmt.Appendf(file, "%s,%s,kg,2.%02d,%s\n", product.Name, product.SKU, line.Qty%100, line.Qty)
 	}
 	upload := request{file: file, form: map[string]string{"storeId": write.storeID.String(), "options": `{"decimalSeparator":"point"}`}}
-	w.requireSuccess(upload.send(w.t, w.Owner.Client, "POST /product-imports"))
+	w.requireSuccess(upload.send(w.Owner.Client, "POST /product-imports"))
 	for _, line := range write.lines {
 		w.model.recordOpeningStock(levelKey{write.storeID, line.ProductID}, line.Qty, write.now)
 	}
