@@ -138,3 +138,11 @@ func TestCurrencyChangeWaitsForAFirstSaleInProgress(t *testing.T) {
 
 	response.RequireError(http.StatusConflict, "currency_locked")
 }
+
+func TestCurrencyChangeWaitsForAReversalInProgress(t *testing.T) {
+	shop := test.NewShop(t)
+	shop.PostDelivery(shop.AddProduct(test.BuildProduct("Milk", 250)).ID, money.One)
+	reversalTx := shop.Server.BeginTransaction("UPDATE receipts SET status = 'reversed'")
+
+	shop.Server.SendBlockedRequest(reversalTx, func() test.Response { return shop.ChangeCurrency("KWD") }).RequireStatus(http.StatusOK)
+}
