@@ -14,9 +14,6 @@ import (
 	"tillory/server/internal/schema"
 )
 
-// The maximum of the Quantity schema.
-const maxQuantity = 1_000_000*money.One - 1
-
 // Batch is a phone's queued operations on one document.
 type Batch[Operation any] struct {
 	DocumentID uuid.UUID
@@ -138,8 +135,8 @@ func (k Kind[Operation]) applyEdits(tx *gorm.DB, principal access.Principal, hea
 
 // AddQuantity returns a line's qty after delta, stopping at 0. Error code: invalid_quantity.
 func AddQuantity(qty schema.Quantity, delta schema.QuantityDelta) (schema.Quantity, error) {
-	if qty+delta > maxQuantity {
-		return 0, apperror.Invalid("invalid_quantity", "qtyDelta %s raises the line's quantity %s above %s", delta, qty, maxQuantity)
+	if qty+delta > money.MaxQuantity {
+		return 0, apperror.Invalid("invalid_quantity", "qtyDelta %s raises the line's quantity %s above %s", delta, qty, money.MaxQuantity)
 	}
 	return max(qty+delta, 0), nil
 }

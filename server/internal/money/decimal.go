@@ -16,6 +16,9 @@ type Decimal int64
 // One is the Decimal 1.000. Write a whole number n as n * One.
 const One Decimal = 1000
 
+// MaxQuantity is the maximum of the Quantity schema.
+const MaxQuantity = 1_000_000*One - 1
+
 const (
 	fractionDigits = 3
 	// Rescaling allocates in proportion to the exponent, so "1e-999999999" must be refused first.

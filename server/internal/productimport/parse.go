@@ -5,6 +5,7 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
 )
 
@@ -150,7 +151,7 @@ func (p *rowParser) parseFields() {
 	}
 	result.purchasePrice = p.parsePurchasePrice(p.getValue(rolePurchasePrice))
 	result.unit = p.parseUnit()
-	result.stock = p.parseQuantity(p.getValue(roleStock), -maxQuantity)
+	result.stock = p.parseQuantity(p.getValue(roleStock), -money.MaxQuantity)
 	result.minStock = p.parseQuantity(p.getValue(roleMinStock), 0)
 	result.taxRate = p.parseTaxRate(p.getValue(roleTaxRate))
 

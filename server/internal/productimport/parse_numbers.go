@@ -10,11 +10,7 @@ import (
 	"tillory/server/internal/money"
 )
 
-const (
-	// The limit of the Quantity schema.
-	maxQuantity            = 1_000_000*money.One - 1
-	quantityFractionDigits = 3
-)
+const quantityFractionDigits = 3
 
 // parseNumber returns the number in source and the text around it. It reports false for a blank or invalid cell.
 func (p *rowParser) parseNumber(source value) (result decimal.Decimal, affix string, isValid bool) {
@@ -95,7 +91,7 @@ func (p *rowParser) parseQuantity(source value, minimum money.Decimal) *money.De
 		p.skip("invalid_number", source)
 		return nil
 	}
-	return (*money.Decimal)(p.toInteger(source, quantity.Shift(quantityFractionDigits), int64(minimum), int64(maxQuantity)))
+	return (*money.Decimal)(p.toInteger(source, quantity.Shift(quantityFractionDigits), int64(minimum), int64(money.MaxQuantity)))
 }
 
 func (p *rowParser) parseTaxRate(source value) *money.Decimal {
