@@ -50,6 +50,19 @@ test('a recent supplier fills the new receipt', async () => {
   expect(screen.getByLabelText('Supplier')).toHaveDisplayValue('Valley Dairy');
 });
 
+test("a new document number keeps another phone's change of the supplier", async () => {
+  const { receiptsById } = await openReceipt();
+  const getReceipt = () => [...receiptsById.values()][0];
+  await press('More actions');
+  await press('Edit supplier and document');
+  await type('Supplier document number', 'INV-7');
+  getReceipt().supplier = 'Valley Dairy';
+
+  await press('Save');
+
+  await waitFor(() => expect(getReceipt()).toMatchObject({ supplier: 'Valley Dairy', supplierDocNo: 'INV-7' }));
+});
+
 test('a product found by search is added with a typed quantity', async () => {
   await openReceipt({ lines: [] });
   await type('Add by name or code', 'choc');
