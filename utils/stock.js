@@ -1,7 +1,7 @@
 import { multiplyPrice } from './pricing';
 
 /** Reports whether a product that is on sale is below its minimum. A negative quantity always is. */
-export function isLowStock(product, quantity) {
+function isLowStock(product, quantity) {
   return product.active && product.tracksStock && quantity < product.minStock;
 }
 
