@@ -8,6 +8,13 @@ const APP_ID = 'app.tillory';
 const CAMERA_PERMISSION = 'Tillory uses the camera to scan barcodes and to take product photos.';
 const PHOTOS_PERMISSION = 'Tillory uses the photo that you choose as the picture of a product.';
 
+// Expo's template and modules request these. WRITE_EXTERNAL_STORAGE stays: a photo needs it before Android 10.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
 // Firebase's plugins fail without its files, so they join only a build that has them.
 const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
@@ -29,6 +36,9 @@ module.exports = {
     package: APP_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
+    // A restored outbox and device id would make two phones act as one register.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   locales: {
     es: {
@@ -47,8 +57,10 @@ module.exports = {
     ],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     [require.resolve('./plugins/withAsyncStorageSize'), { sizeInMegabytes: 200 }],
+    require.resolve('./plugins/withKeyboardScanner'),
     ...firebasePlugins,
+    ...(GOOGLE_SERVICES_PLIST ? [require.resolve('./plugins/withCrashlyticsPlist')] : []),
   ],
 };
