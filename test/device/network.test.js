@@ -17,6 +17,28 @@ test.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
+test('a repeated state is reported once', () => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+
+  emitState({ type: 'WIFI', isConnected: true });
+  emitState({ type: 'WIFI', isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('a switch to another network type is reported', () => {
+  const listener = jest.fn();
+  network.subscribe(listener);
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+
+  emitState({ type: 'WIFI', isConnected: true });
+  emitState({ type: 'CELLULAR', isConnected: true });
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('unsubscribing removes the native listener', () => {
   network.subscribe(jest.fn())();
 
