@@ -12,7 +12,12 @@ export function FieldFrame({ label, error, hint, style, children }) {
       </Text>
       {children}
       {Boolean(error ?? hint) && (
-        <Text variant="caption" isSecondary {...(error && { color: colors.danger, role: 'alert' })} style={styles.text}>
+        <Text
+          variant="caption"
+          isSecondary
+          {...(error && { color: colors.danger, role: 'alert', 'aria-live': 'polite' })}
+          style={styles.text}
+        >
           {error ?? hint}
         </Text>
       )}

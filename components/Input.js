@@ -1,9 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme';
 import { Icon } from './Icon';
+
+// Android paints selected text with the opaque selectionColor, while iOS derives a tint from it.
+const SELECTION_PROPS = Platform.select({
+  android: { selectionColor: colors.primarySoft, cursorColor: colors.primary, selectionHandleColor: colors.primary },
+  default: { selectionColor: colors.primary },
+});
 
 /** A bordered text input without a visible label. `leading` and `trailing` sit inside the border. */
 export function Input({
@@ -30,7 +36,7 @@ export function Input({
         aria-label={label}
         value={shownValue}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
+        {...SELECTION_PROPS}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => {
           setIsFocused(true);
@@ -70,6 +76,9 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.input - 2,
     paddingVertical: 0,
+    // Android otherwise adds a theme padding, and Poppins' uneven font padding moves the text off center.
+    paddingHorizontal: 0,
+    includeFontPadding: false,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

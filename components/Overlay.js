@@ -1,8 +1,9 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 
 import { overlayStore } from './OverlayHost';
+import { layout } from '../theme';
 
 function updateContents(update) {
   const contentsById = new Map(overlayStore.getState().contentsById);
@@ -11,7 +12,8 @@ function updateContents(update) {
 }
 
 /**
- * Shows children above the navigator while it is mounted, and calls onClose on Android's back button.
+ * Shows children above the navigator while it is mounted, and calls onClose on Android's back button
+ * and on VoiceOver's escape gesture.
  * It is not a native Modal, because iOS shows only one of those at a time and covers toasts with it.
  */
 export function Overlay({ onClose, children }) {
@@ -27,11 +29,15 @@ export function Overlay({ onClose, children }) {
   useLayoutEffect(() => {
     const content = (
       <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        <NavigationRouteContext value={route}>
+          <View collapsable={false} onAccessibilityEscape={() => onClose()} style={layout.fill}>
+            {children}
+          </View>
+        </NavigationRouteContext>
       </NavigationContext>
     );
     updateContents((contentsById) => contentsById.set(id, content));
-  }, [children, id, navigation, route]);
+  }, [children, id, navigation, onClose, route]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -15,7 +15,7 @@ import { Header } from './Header';
  * The content scrolls, unless `hasList` says that it holds a List, which scrolls by itself.
  */
 export function Screen({ footer, floatingButton, hasList = false, onRefresh, children, ...header }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -28,7 +28,8 @@ export function Screen({ footer, floatingButton, hasList = false, onRefresh, chi
         <View style={[styles.content, layout.fill]}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.screen}
+          // The footer's inset for the home bar goes behind the keyboard.
+          bottomOffset={(footer ? footerHeight - bottom : 0) + spacing.screen}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radii, spacing } from '../theme';
@@ -10,6 +10,9 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const ENTER_DURATION_MS = 220;
+const BACKDROP_ENTRANCE = FadeIn.duration(ENTER_DURATION_MS);
+// SlideInDown ends at the position measured on mount, which is behind the keyboard that an autofocused field opens.
+const SHEET_ENTRANCE = FadeInDown.duration(ENTER_DURATION_MS);
 
 /**
  * A bottom sheet, open while it is mounted. Its content scrolls when it overflows and `footer` stays
@@ -22,18 +25,20 @@ export function Sheet({ title, accessory, footer, isFullHeight = false, onClose,
 
   return (
     <Overlay onClose={onClose}>
-      <Animated.View entering={FadeIn.duration(ENTER_DURATION_MS)} style={styles.backdrop}>
+      <Animated.View entering={BACKDROP_ENTRANCE} style={styles.backdrop}>
         <Pressable role="button" aria-label={t('common.close')} onPress={() => onClose()} style={layout.fill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the sheet's inset for it goes behind the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top + spacing.gap }]}
       >
         <Animated.View
           role="dialog"
           aria-label={title}
-          entering={SlideInDown.duration(ENTER_DURATION_MS)}
+          entering={SHEET_ENTRANCE}
           style={[styles.sheet, isFullHeight ? layout.fill : { paddingBottom: insets.bottom + spacing.screen }]}
         >
           <GestureDetector gesture={swipeDown}>
