@@ -2,6 +2,18 @@ import { Text as NativeText } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, typography } from '../theme';
 
+const MAX_FULL_SIZE_DIGITS = 7;
+const FIGURE_VARIANTS = ['display', 'title', 'heading', 'subheading', 'button'];
+
+// Sizing by digit count keeps equally long figures equally large. adjustsFontSizeToFit covers what still overflows.
+function getFittedFontSize(variant, text) {
+  const { fontSize } = typography[variant];
+  const digitCount = String(text).replace(/\D/g, '').length;
+  return FIGURE_VARIANTS.includes(variant) && digitCount > MAX_FULL_SIZE_DIGITS
+    ? Math.floor((fontSize * MAX_FULL_SIZE_DIGITS) / digitCount)
+    : fontSize;
+}
+
 /** `variant` is a key of `typography`. With `fitsOneLine`, a long figure shrinks and does not wrap. */
 export function Text({ variant = 'body', color, isSecondary, align, fitsOneLine, style, ...props }) {
   const textColor = color ?? (isSecondary ? colors.textSecondary : colors.text);
@@ -9,7 +21,12 @@ export function Text({ variant = 'body', color, isSecondary, align, fitsOneLine,
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(fitsOneLine && { numberOfLines: 1, adjustsFontSizeToFit: true })}
-      style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typography[variant],
+        { color: textColor, textAlign: align, flexShrink: 1 },
+        fitsOneLine && { fontSize: getFittedFontSize(variant, props.children) },
+        style,
+      ]}
       {...props}
     />
   );

@@ -8,11 +8,12 @@ const heading = 'LeagueSpartan_700Bold';
 const regular = 'Poppins_400Regular';
 const semiBold = 'Poppins_600SemiBold';
 
+// A phone clips glyphs at the line's edge. League Spartan's accented capitals need 1.3 em; `display` is for figures.
 export const typography = {
   display: { fontFamily: heading, fontSize: 36, lineHeight: 40 },
-  title: { fontFamily: heading, fontSize: 30, lineHeight: 34 },
-  heading: { fontFamily: heading, fontSize: 22, lineHeight: 26 },
-  subheading: { fontFamily: heading, fontSize: 19, lineHeight: 23 },
+  title: { fontFamily: heading, fontSize: 30, lineHeight: 39 },
+  heading: { fontFamily: heading, fontSize: 22, lineHeight: 29 },
+  subheading: { fontFamily: heading, fontSize: 19, lineHeight: 25 },
   key: { fontFamily: semiBold, fontSize: 20, lineHeight: 28 },
   button: { fontFamily: semiBold, fontSize: 16, lineHeight: 24 },
   input: { fontFamily: regular, fontSize: 15 },
