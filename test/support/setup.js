@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -45,3 +45,6 @@ timeoutManager.setTimeoutProvider({
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// The library's own cleanup first yields to the event loop, where timers of lists and tabs update state outside act().
+afterEach(cleanupAsync);
