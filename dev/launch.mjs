@@ -14,7 +14,7 @@ function stopAll(exitCode) {
 }
 
 function startChild(command, args, options) {
-  const child = spawn(command, args, options).on('exit', (exitCode) => stopAll(exitCode ?? 0));
+  const child = spawn(command, args, options).on('exit', (exitCode) => stopAll(exitCode ?? 1));
   children.push(child);
   return child;
 }
