@@ -3,7 +3,6 @@ package productimport
 import (
 	"strings"
 
-	"github.com/bojanz/currency"
 	"github.com/shopspring/decimal"
 
 	"tillory/server/internal/apperror"
@@ -49,12 +48,11 @@ func (p *rowParser) parseMinorUnits(source value) (decimal.Decimal, bool) {
 	if !isValid {
 		return amount, false
 	}
-	code := strings.ToUpper(affix)
 	switch {
-	case affix == "" || code == p.organization.Currency || currencySignPattern.MatchString(affix):
-		return amount.Shift(int32(p.organization.CurrencyExponent)), true
-	case currency.IsValid(code):
+	case isOtherCurrency(affix, p.organization.Currency) || isOtherCurrency(getHeaderUnit(source.header), p.organization.Currency):
 		p.skip("other_currency", source)
+	case affix == "" || strings.EqualFold(affix, p.organization.Currency) || currencySignPattern.MatchString(affix):
+		return amount.Shift(int32(p.organization.CurrencyExponent)), true
 	default:
 		p.skip("invalid_number", source)
 	}
