@@ -1668,6 +1668,7 @@ components:
         expectedQty: { $ref: '#/components/schemas/Quantity' }
         clearsExpectedQty: { type: boolean, x-go-type-skip-optional-pointer: true }
         unitCost: { $ref: '#/components/schemas/Amount' }
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     ReceiptOperations:
       type: object
       required: [ storeId, operations ]

@@ -34,7 +34,7 @@ export function LineSheet({ line, focusedField, onEdit, onClose }) {
       editAndClose({
         type: 'setLine',
         ...(expectedQty !== line.expectedQty && { expectedQty, clearsExpectedQty: expectedQty === undefined }),
-        ...(unitCost !== line.unitCost && { unitCost }),
+        ...(unitCost !== line.unitCost && { unitCost, currencyExponent }),
       });
     },
   });

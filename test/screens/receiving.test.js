@@ -104,7 +104,7 @@ test('editing a cost sends only the cost', async () => {
 
   await screen.findByText('All changes synced');
   const [{ id, occurredAt, ...operation }] = server.listBodies('POST /receipts/:id/operations')[0].operations;
-  expect(operation).toEqual({ type: 'setLine', productId: chocolate.id, unitCost: 135 });
+  expect(operation).toEqual({ type: 'setLine', productId: chocolate.id, unitCost: 135, currencyExponent: 2 });
 });
 
 test('a draft that was opened online is continued offline after a restart', async () => {

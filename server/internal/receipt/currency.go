@@ -1,8 +1,11 @@
 package receipt
 
 import (
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tillory/server/internal/money"
+	"tillory/server/internal/schema"
 	"tillory/server/internal/store"
 )
 
@@ -21,4 +24,24 @@ func RescaleCosts(tx *gorm.DB, rescaling store.Rescaling) error {
 	return rescaling.RunUpdate(tx, `
 		UPDATE receipt_lines SET unit_cost = round(unit_cost * factor), previous_cost = round(previous_cost * factor)
 		FROM rescaling WHERE organization_id = @organizationID RETURNING greatest(unit_cost, previous_cost) AS amount`)
+}
+
+// convertQueuedCosts converts, in place, the costs that a phone queued before a currency correction.
+// Error code: amount_too_large.
+func convertQueuedCosts(tx *gorm.DB, organizationID uuid.UUID, operations []schema.ReceiptOperation) error {
+	exponent, err := store.LockCurrencyExponent(tx, organizationID)
+	if err != nil {
+		return err
+	}
+	for _, operation := range operations {
+		if operation.UnitCost == nil || operation.CurrencyExponent == nil {
+			continue
+		}
+		rescaling := store.Rescaling{ExponentDelta: exponent - *operation.CurrencyExponent}
+		*operation.UnitCost = rescaling.ConvertAmount(*operation.UnitCost)
+		if err := money.CheckAmount(*operation.UnitCost); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -35,6 +35,9 @@ func (s *Service) ApplyOperations(ctx context.Context, principal access.Principa
 	batch := draft.Batch[schema.ReceiptOperation]{DocumentID: id, StoreID: input.StoreID, Operations: input.Operations}
 	var editedID uuid.UUID
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := convertQueuedCosts(tx, principal.OrganizationID, batch.Operations); err != nil {
+			return err
+		}
 		editedID, err = drafts.ApplyBatch(tx, principal, batch, s.now())
 		return err
 	})

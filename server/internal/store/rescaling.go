@@ -24,14 +24,21 @@ const lockExponentQuery = `
 			WHERE id = @id AND NOT EXISTS (SELECT FROM sales WHERE organization_id = @id) FOR SHARE),
 		(SELECT currency_exponent FROM organizations WHERE id = @id))`
 
-// LockRescaling returns the conversion from sentExponent to the organization's exponent, and blocks
-// a currency change until tx ends. It must take tx's first lock. A nil sentExponent converts nothing.
+// LockCurrencyExponent returns the organization's exponent, and blocks a currency change until tx ends.
+// It must take tx's first lock.
+func LockCurrencyExponent(tx *gorm.DB, organizationID uuid.UUID) (int, error) {
+	var exponent int
+	err := tx.Raw(lockExponentQuery, database.Args{"id": organizationID}).Scan(&exponent).Error
+	return exponent, err
+}
+
+// LockRescaling returns the conversion from sentExponent to the exponent of LockCurrencyExponent.
+// A nil sentExponent converts and locks nothing.
 func LockRescaling(tx *gorm.DB, organizationID uuid.UUID, sentExponent *int) (Rescaling, error) {
 	if sentExponent == nil {
 		return Rescaling{OrganizationID: organizationID}, nil
 	}
-	var exponent int
-	err := tx.Raw(lockExponentQuery, database.Args{"id": organizationID}).Scan(&exponent).Error
+	exponent, err := LockCurrencyExponent(tx, organizationID)
 	return Rescaling{OrganizationID: organizationID, ExponentDelta: exponent - *sentExponent}, err
 }
 
