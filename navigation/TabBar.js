@@ -8,6 +8,7 @@ import { useAccount } from '../hooks/useAccount';
 import { colors, layout, radii, shadows, sizes, spacing } from '../theme';
 
 const ICONS_BY_TAB = { Home: 'home', Products: 'pricetags', Orders: 'bag', Stock: 'cube', More: 'grid' };
+const ACTION_RISE = 28;
 
 function getCenterAction(can) {
   if (can('receive') && !can('sell')) {
@@ -43,7 +44,11 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.inline) }]}>
       {tabs.slice(0, 2)}
-      <Touchable onPress={() => navigation.navigate(action.routeName)} style={styles.item}>
+      <Touchable
+        onPress={() => navigation.navigate(action.routeName)}
+        hitSlop={{ top: ACTION_RISE }}
+        style={styles.item}
+      >
         <View style={styles.action}>
           <Icon name={action.icon} size={26} color={colors.onPrimary} />
         </View>
@@ -70,7 +75,7 @@ const styles = StyleSheet.create({
     ...shadows.button,
     width: sizes.button,
     height: sizes.button,
-    marginTop: -28,
+    marginTop: -ACTION_RISE,
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
