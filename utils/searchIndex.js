@@ -1,21 +1,32 @@
 import { normalizeBarcode } from './barcode';
 import { foldText } from './text';
 
+// No name contains it, because PostgreSQL cannot store it.
+const NAME_SEPARATOR = '\0';
+
 // Each code follows a line break, so a prefix match on any of them is one substring search.
-function createEntry(product) {
-  let codes = `\n${product.sku}`;
-  for (const barcode of product.barcodes) {
+function joinCodes({ sku, barcodes }) {
+  let codes = `\n${sku}`;
+  for (const barcode of barcodes) {
     const normalizedBarcode = normalizeBarcode(barcode);
     codes += normalizedBarcode === barcode ? `\n${barcode}` : `\n${barcode}\n${normalizedBarcode}`;
   }
-  return { product, name: foldText(product.name), codes: codes.toLowerCase() };
+  return codes.toLowerCase();
 }
 
 function compareEntries(first, second) {
   return first.name < second.name ? -1 : first.name === second.name ? 0 : 1;
 }
 
-const createSortedEntries = (products) => products.map(createEntry).sort(compareEntries);
+function createSortedEntries(products) {
+  const sortedNames = products.map((product) => ({ product, name: foldText(product.name) })).sort(compareEntries);
+  // Copied in sorted order, the names are adjacent in memory, which makes a search of 50,000 several times faster.
+  const names = sortedNames
+    .map(({ name }) => name)
+    .join(NAME_SEPARATOR)
+    .split(NAME_SEPARATOR);
+  return sortedNames.map(({ product }, index) => ({ product, name: names[index], codes: joinCodes(product) }));
+}
 
 function mergeEntries(entries, addedEntries) {
   const mergedEntries = [];
