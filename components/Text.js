@@ -3,6 +3,7 @@ import { Text as NativeText } from 'react-native';
 import { colors, MAX_FONT_SCALE, typography } from '../theme';
 
 const MAX_FULL_SIZE_DIGITS = 7;
+const MIN_FIGURE_FONT_SIZE = 13;
 const FIGURE_VARIANTS = ['display', 'title', 'heading', 'subheading', 'button'];
 
 // Sizing by digit count keeps equally long figures equally large. adjustsFontSizeToFit covers what still overflows.
@@ -10,7 +11,7 @@ function getFittedFontSize(variant, text) {
   const { fontSize } = typography[variant];
   const digitCount = String(text).replace(/\D/g, '').length;
   return FIGURE_VARIANTS.includes(variant) && digitCount > MAX_FULL_SIZE_DIGITS
-    ? Math.floor((fontSize * MAX_FULL_SIZE_DIGITS) / digitCount)
+    ? Math.max(Math.floor((fontSize * MAX_FULL_SIZE_DIGITS) / digitCount), MIN_FIGURE_FONT_SIZE)
     : fontSize;
 }
 
