@@ -38,6 +38,15 @@ export function useCart() {
   };
 }
 
+/** Returns the summary of this phone's last sale, or null if that was in another store or currency. */
+export function useLastSale() {
+  const { cart } = useWorkspace();
+  const { currencyExponent } = useAccount().organization;
+  const { store } = useSelectedStore();
+  const lastSale = useStore(cart.store, (state) => state.lastSale);
+  return lastSale?.storeId === store.id && lastSale.currencyExponent === currencyExponent ? lastSale : null;
+}
+
 /** Returns the parked carts with their figures, oldest first, and the operations on them. */
 export function useParkedCarts() {
   const { cart } = useWorkspace();

@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useAccount } from './useAccount';
+import { useProducts } from './useCatalog';
 import { usePagedQuery } from './usePagedQuery';
 import { useShiftPayments } from './useShiftPayments';
 import { useWorkspace } from './useWorkspace';
-import { buildSale } from '../utils/sale';
+import { getTaxRate } from '../utils/pricing';
+import { buildSale, getLinesTotal } from '../utils/sale';
 
 const getOrderKey = (orderId) => ['orders', 'detail', orderId];
 
@@ -34,6 +36,17 @@ export function useOrder(orderId) {
     // A handed-over order is final, and a cashier may no longer read it.
     enabled: (query) => query.state.data?.status !== 'handed_over',
   });
+}
+
+/** Returns the total that saving lines would give an order: the server prices every line at today's tax settings. */
+export function useOrderTotal(lines) {
+  const { organization } = useAccount();
+  const products = useProducts(useMemo(() => lines.map(({ productId }) => productId), [lines]));
+  return useMemo(() => {
+    const taxRatesById = new Map(products.map((product) => [product.id, getTaxRate(product, organization)]));
+    const taxedLines = lines.map((line) => ({ ...line, taxRate: taxRatesById.get(line.productId) ?? line.taxRate }));
+    return getLinesTotal(taxedLines, organization.taxIncluded);
+  }, [lines, organization, products]);
 }
 
 /** Returns the order writes. Each resolves to the stored order. */
@@ -75,35 +88,27 @@ export function useHandOver(order) {
   const { api, queryClient } = useWorkspace();
   const { membership } = useAccount();
   const { changeStatus } = useOrderActions();
-  const { shiftId, recordSale } = useShiftPayments(order?.storeId);
+  const { shiftId, addPendingPayment, recordSale } = useShiftPayments(order?.storeId);
   // Made once, so that the server recognizes a retry after a lost response.
   const [saleId] = useState(randomUUID);
-  const submittedSale = useRef(null);
 
-  // The stored sale is preferred: the server keeps the first payment when a retry names another method.
-  const addSaleToShift = useEffectEvent(async () => {
-    const { sale } = await api.getSale(saleId).catch(() => ({ sale: submittedSale.current }));
-    await recordSale(sale);
-  });
-
-  // When the response is lost, only the refetched order shows that the payment was stored.
-  const isPaidInShift = Boolean(shiftId) && order.saleId === saleId;
-  useEffect(() => {
-    if (isPaidInShift) {
-      addSaleToShift();
-    }
-  }, [isPaidInShift]);
-
-  function buildOrderSale(payment) {
+  async function handOverPaid(payment) {
     const { storeId, lines, taxIncluded } = order;
     const sale = buildSale({ id: saleId, storeId, lines, taxIncluded, payment, cashierMembershipId: membership.id });
-    return { ...sale, shiftId };
+    await addPendingPayment({ id: saleId, saleId });
+    const storedOrder = await changeStatus(order.id, 'handed_over', { ...sale, shiftId });
+    if (shiftId && storedOrder.saleId === saleId) {
+      // The stored sale is preferred: the server keeps the first payment when a retry names another method.
+      const detail = await api.getSale(saleId).catch(() => ({ sale }));
+      await recordSale(detail.sale);
+    }
   }
 
   return async function handOver(payment) {
-    const sale = payment && buildOrderSale(payment);
-    submittedSale.current = sale ?? submittedSale.current;
-    await changeStatus(order.id, 'handed_over', sale);
-    queryClient.invalidateQueries({ queryKey: ['sales'] });
+    try {
+      await (payment ? handOverPaid(payment) : changeStatus(order.id, 'handed_over'));
+    } finally {
+      queryClient.invalidateQueries({ queryKey: ['sales'] });
+    }
   };
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { usePagedQuery } from './usePagedQuery';
 import { useShiftPayments } from './useShiftPayments';
@@ -35,24 +35,19 @@ export function useSaleDetail(saleId) {
 /** Makes one refund of the sale in a loaded SaleDetail. `storedRefund` is set once the server is known to have it. */
 export function useRefund({ sale, refunds }) {
   const { api, queryClient } = useWorkspace();
-  const { shiftId, recordRefund } = useShiftPayments(sale.storeId);
+  const { shiftId, addPendingPayment, recordRefund } = useShiftPayments(sale.storeId);
   // Made once, so that a retry after a lost response does not refund twice.
   const [refundId] = useState(randomUUID);
   const [createdRefund, setCreatedRefund] = useState();
   // When the response is lost, only the refetched sale shows that the refund was stored.
   const storedRefund = createdRefund ?? refunds.find(({ id }) => id === refundId);
 
-  const addRefundToShift = useEffectEvent(() => recordRefund(storedRefund));
-  const isStored = Boolean(storedRefund);
-  useEffect(() => {
-    if (isStored) {
-      addRefundToShift();
-    }
-  }, [isStored]);
-
   async function submitRefund({ lines, method, returnsToStock }) {
+    await addPendingPayment({ id: refundId, saleId: sale.id });
     try {
-      setCreatedRefund(await api.createRefund(sale.id, { id: refundId, lines, method, returnsToStock, shiftId }));
+      const refund = await api.createRefund(sale.id, { id: refundId, lines, method, returnsToStock, shiftId });
+      await recordRefund(refund);
+      setCreatedRefund(refund);
     } finally {
       // Also after a refusal, which usually means that a colleague has refunded the same line.
       queryClient.invalidateQueries({ queryKey: ['sales'] });

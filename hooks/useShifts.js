@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
+import { useLatestShift } from './useShiftPayments';
 import { useWorkspace } from './useWorkspace';
-import { buildShiftReport, mergeStoredShift } from '../utils/shift';
+import { buildShiftReport, convertShift } from '../utils/shift';
 
 /** Returns a page-by-page list of the shift reports on the server. */
 export function useShiftReports(storeId) {
@@ -20,7 +20,6 @@ export function useShiftReport(shiftId) {
   return useQuery({
     queryKey: ['sales', 'shift', shiftId],
     queryFn: () => api.getShift(shiftId),
-    enabled: Boolean(shiftId),
   });
 }
 
@@ -30,12 +29,11 @@ export function useShiftReport(shiftId) {
  */
 export function usePhoneShift(storeId) {
   const { shifts } = useWorkspace();
-  const { membership } = useAccount();
-  const shift = useStore(shifts.store, (state) => state.shiftsByStoreId[storeId]);
-  const storedShift = useShiftReport(shift?.id).data;
+  const { membership, organization } = useAccount();
+  const shift = useLatestShift(storeId);
 
   return {
-    report: shift && buildShiftReport(storedShift ? mergeStoredShift(shift, storedShift) : shift),
+    report: shift && buildShiftReport(convertShift(shift, organization.currencyExponent)),
     openShift: (openingCash) => shifts.openShift(storeId, { openingCash, membership }),
     addCashMovement: (movement) => shifts.addCashMovement(storeId, { ...movement, membershipId: membership.id }),
     closeShift: (countedCash) => shifts.closeShift(storeId, { countedCash, membershipId: membership.id }),

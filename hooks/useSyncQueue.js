@@ -23,7 +23,7 @@ export function useSyncQueue() {
   const { can } = useAccount();
   const { session } = useServices();
   const workspace = useWorkspace();
-  const { outbox } = workspace;
+  const { outbox, shifts } = workspace;
   const { items, damagedRecords } = useVisibleOutbox();
   const drafts = useUnsyncedDrafts();
   const damagedDrafts = can('receive') || can('countStock') ? drafts.damagedRecords : [];
@@ -52,11 +52,17 @@ export function useSyncQueue() {
     );
   }
 
-  function discard({ type, item, record }) {
+  async function discard({ type, item, record }) {
     if (type === 'damagedDraft') {
-      return drafts.removeDamagedRecord(record.key);
+      await drafts.removeDamagedRecord(record.key);
+    } else if (record) {
+      await outbox.discardDamagedRecord(record);
+    } else {
+      await outbox.discard(item);
     }
-    return record ? outbox.discardDamagedRecord(record) : outbox.discard(item);
+    if (type === 'sale') {
+      await shifts.removeSale(item.payload);
+    }
   }
 
   return {

@@ -9,6 +9,8 @@ import { buildSale, buildSaleSummary } from '../utils/sale';
 const isCart = (cart) =>
   typeof cart.saleId === 'string' && Array.isArray(cart.lines) && Number.isInteger(cart.currencyExponent);
 
+const isSaleSummary = (summary) => typeof summary.id === 'string' && Array.isArray(summary.lines);
+
 // Each weighing keeps its own line, because a sum of weights can round to another amount than the labels show.
 const canMergeLines = (line, newLine) =>
   newLine.unit === 'pcs' &&
@@ -22,18 +24,20 @@ export function getPricingOptions({ organization, permissions }) {
 }
 
 /**
- * The open cart, saved after every change, and the parked carts. A cart is `{ saleId, currencyExponent, lines,
- * discountRule? }`, and a line `{ id, productId or barcode, name, unit, qty, price, taxRate, discountRule? }`.
+ * The open cart, saved after every change, the parked carts, and the summary of the last sale.
+ * A cart is `{ saleId, currencyExponent, lines, discountRule? }`,
+ * and a line `{ id, productId or barcode, name, unit, qty, price, taxRate, discountRule? }`.
  */
 export function createCart({ organizationId, outbox, shifts, getAccount, reportError }) {
   const openKey = `cart/${organizationId}`;
+  const lastSaleKey = `lastSale/${organizationId}`;
   const parkedKeyPrefix = `parkedCart/${organizationId}/`;
   const getParkedKey = (saleId) => `${parkedKeyPrefix}${saleId}`;
   const getExponent = () => getAccount().organization.currencyExponent;
   // The sale's id exists before payment, so however often the cart is submitted, it is one sale.
   const createEmptyCart = () => ({ saleId: randomUUID(), currencyExponent: getExponent(), lines: [] });
 
-  const store = createStore(() => ({ openCart: createEmptyCart(), parkedCarts: [], isSaved: true }));
+  const store = createStore(() => ({ openCart: createEmptyCart(), parkedCarts: [], lastSale: null, isSaved: true }));
   const getOpenCart = () => convertCart(store.getState().openCart, getExponent());
   // The write that moves a cart to the outbox, or between open and parked.
   let pendingMove = null;
@@ -89,13 +93,29 @@ export function createCart({ organizationId, outbox, shifts, getAccount, reportE
       storeId,
       lines: saleLines,
       taxIncluded: account.organization.taxIncluded,
+      currencyExponent: cart.currencyExponent,
       payment,
       cashierMembershipId: account.membership.id,
     });
+    const lastSale = { ...buildSaleSummary(sale, saleLines), cashierName: account.membership.displayName };
     const emptyCart = createEmptyCart();
-    await shifts.enqueueSale(sale, [[openKey, emptyCart]]);
-    store.setState({ openCart: emptyCart, isSaved: true });
-    return buildSaleSummary(sale, saleLines);
+    await shifts.enqueueSale(sale, [
+      [lastSaleKey, lastSale],
+      [openKey, emptyCart],
+    ]);
+    store.setState({ openCart: emptyCart, lastSale, isSaved: true });
+    return lastSale;
+  }
+
+  /** Replaces a saved cart that is also parked or queued. A queued one becomes the last sale. */
+  async function finishInterruptedMove(cart, queuedSale) {
+    const records = [[openKey, store.getState().openCart]];
+    if (queuedSale && store.getState().lastSale?.id !== queuedSale.id) {
+      const saleLines = queuedSale.lines.map((line, index) => ({ ...cart.lines[index], ...line }));
+      store.setState({ lastSale: buildSaleSummary(queuedSale, saleLines) });
+      records.unshift([lastSaleKey, store.getState().lastSale]);
+    }
+    await writeRecords(records).catch(reportError);
   }
 
   async function parkOpenCart() {
@@ -142,16 +162,17 @@ export function createCart({ organizationId, outbox, shifts, getAccount, reportE
       const parkedCarts = (await readRecords(parkedKeyPrefix, isCart))
         .flatMap(({ data }) => data ?? [])
         .sort((first, second) => first.parkedAt.localeCompare(second.parkedAt));
-      // On iOS a multi-key write is not atomic for large values, so a crash can leave a moved cart open as well.
-      const movedIds = [
-        ...outbox.store.getState().items.map(({ id }) => id),
-        ...parkedCarts.map(({ saleId }) => saleId),
-      ];
-      const isStillOpen = savedCart && !movedIds.includes(savedCart.saleId);
-      if (savedCart && !isStillOpen) {
-        await writeRecord(openKey, store.getState().openCart).catch(reportError);
+      store.setState({ parkedCarts, lastSale: await readRecord(lastSaleKey, isSaleSummary) });
+      if (!savedCart) {
+        return;
       }
-      store.setState({ parkedCarts, ...(isStillOpen && { openCart: savedCart }) });
+      // On iOS a multi-key write is not atomic for large values, so a crash can leave a moved cart open as well.
+      const queuedSale = outbox.store.getState().items.find(({ id }) => id === savedCart.saleId)?.payload;
+      if (queuedSale || parkedCarts.some(({ saleId }) => saleId === savedCart.saleId)) {
+        await finishInterruptedMove(savedCart, queuedSale);
+      } else {
+        store.setState({ openCart: savedCart });
+      }
     },
 
     /** Adds to the line with the same product and price, or starts one. Returns its id, or null if nothing was added. */

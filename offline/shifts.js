@@ -3,24 +3,46 @@ import { createStore } from 'zustand';
 
 import { getDeviceId } from './deviceId';
 import { readRecords, writeRecords } from './records';
-import { addRefundToShift, addSaleToShift, EMPTY_SHIFT_TOTALS } from '../utils/shift';
+import {
+  addRefundToShift,
+  addSaleToShift,
+  convertShift,
+  EMPTY_SHIFT_TOTALS,
+  removeSaleFromShift,
+} from '../utils/shift';
 
-const isShift = (shift) => typeof shift.id === 'string' && Array.isArray(shift.cashMovements);
+// Until then, a request that the phone has given up on may still be stored.
+const PENDING_PAYMENT_TIMEOUT_MS = 5 * 60 * 1000;
+
+const isShift = (shift) =>
+  typeof shift.id === 'string' && Array.isArray(shift.cashMovements) && Array.isArray(shift.pendingPayments);
+
+const removePendingPayment = (shift, paymentId) => ({
+  ...shift,
+  pendingPayments: shift.pendingPayments.filter(({ id }) => id !== paymentId),
+});
 
 export const isShiftOpen = (shift) => Boolean(shift) && !shift.closedAt;
 
 /**
  * This phone's latest shift in each store, with running totals. A change is stored in the same write as
  * its outbox item, so the totals and the queue agree after a crash. On StorageError nothing has changed.
+ * Refunds and hand-over payments bypass the outbox: each is pending from before its request until the outcome is known.
  */
-export function createShifts({ organizationId, outbox, reportError }) {
+export function createShifts({ api, organizationId, outbox, getAccount, reportError }) {
   const keyPrefix = `shift/${organizationId}/`;
   const store = createStore(() => ({ shiftsByStoreId: {} }));
   let lastUpdate = Promise.resolve();
+  const getExponent = () => getAccount().organization.currencyExponent;
+
+  function getShift(storeId) {
+    const shift = store.getState().shiftsByStoreId[storeId];
+    return shift && convertShift(shift, getExponent());
+  }
 
   /** Calls update with the store's shift once earlier updates have settled, so that none overwrites another. */
   function queueUpdate(storeId, update) {
-    const startUpdate = () => update(store.getState().shiftsByStoreId[storeId]);
+    const startUpdate = () => update(getShift(storeId));
     lastUpdate = lastUpdate.then(startUpdate, startUpdate);
     return lastUpdate;
   }
@@ -37,11 +59,44 @@ export function createShifts({ organizationId, outbox, reportError }) {
 
   // The server has the payment already, so a failed write is reported and does not fail the caller.
   function recordStoredPayment(storeId, payment, addToShift) {
-    return updateOpenShift(storeId, async (shift) => {
-      if (!shift.storedPaymentIds.includes(payment.id)) {
-        await saveShift({ ...addToShift(shift, payment), storedPaymentIds: [...shift.storedPaymentIds, payment.id] });
+    return queueUpdate(storeId, async (shift) => {
+      if (shift?.pendingPayments.some(({ id }) => id === payment.id)) {
+        const storedPaymentIds = [...shift.storedPaymentIds, payment.id];
+        await saveShift({ ...addToShift(removePendingPayment(shift, payment.id), payment), storedPaymentIds });
       }
     }).catch(reportError);
+  }
+
+  const recordSale = (storeId, sale) => recordStoredPayment(storeId, sale, addSaleToShift);
+  const recordRefund = (storeId, refund) => recordStoredPayment(storeId, refund, addRefundToShift);
+
+  async function findSaleDetail(saleId) {
+    try {
+      return await api.getSale(saleId);
+    } catch (error) {
+      if (error.code !== 'not_found') {
+        throw error;
+      }
+      return null;
+    }
+  }
+
+  async function resolvePendingPayment(storeId, { id, saleId, sentAt }) {
+    const hasTimedOut = Date.now() - sentAt > PENDING_PAYMENT_TIMEOUT_MS;
+    const detail = await findSaleDetail(saleId);
+    const refund = detail?.refunds.find((candidate) => candidate.id === id);
+    if (refund) {
+      await recordRefund(storeId, refund);
+    } else if (detail?.sale.id === id) {
+      await recordSale(storeId, detail.sale);
+    } else if (hasTimedOut) {
+      await queueUpdate(storeId, async (shift) => {
+        // A retry during the lookup has a later sentAt, and stays pending.
+        if (shift.pendingPayments.some((payment) => payment.id === id && payment.sentAt === sentAt)) {
+          await saveShift(removePendingPayment(shift, id));
+        }
+      });
+    }
   }
 
   return {
@@ -59,10 +114,13 @@ export function createShifts({ organizationId, outbox, reportError }) {
           return;
         }
         const id = randomUUID();
-        const opening = { storeId, openingCash, openedAt: new Date().toISOString() };
+        const opening = { storeId, openingCash, currencyExponent: getExponent(), openedAt: new Date().toISOString() };
         const payload = { ...opening, shiftId: id, deviceId: await getDeviceId(), membershipId: membership.id };
         const shift = { ...opening, ...EMPTY_SHIFT_TOTALS, id, openedByName: membership.displayName };
-        await saveShift({ ...shift, cashMovements: [], storedPaymentIds: [] }, { id, type: 'shiftOpening', payload });
+        await saveShift(
+          { ...shift, cashMovements: [], pendingPayments: [], storedPaymentIds: [] },
+          { id, type: 'shiftOpening', payload },
+        );
       }),
 
     addCashMovement: (storeId, { direction, amount, note, membershipId }) =>
@@ -71,13 +129,13 @@ export function createShifts({ organizationId, outbox, reportError }) {
         const movement = { id, direction, amount, note, membershipId, occurredAt: new Date().toISOString() };
         return saveShift(
           { ...shift, cashMovements: [...shift.cashMovements, movement] },
-          { id, type: 'cashMovement', payload: { ...movement, shiftId: shift.id } },
+          { id, type: 'cashMovement', payload: { ...movement, shiftId: shift.id, currencyExponent: getExponent() } },
         );
       }),
 
     closeShift: (storeId, { countedCash, membershipId }) =>
       updateOpenShift(storeId, (shift) => {
-        const closing = { countedCash, closedAt: new Date().toISOString() };
+        const closing = { countedCash, currencyExponent: getExponent(), closedAt: new Date().toISOString() };
         return saveShift(
           { ...shift, ...closing },
           { id: randomUUID(), type: 'shiftClosing', payload: { ...closing, membershipId, shiftId: shift.id } },
@@ -95,8 +153,29 @@ export function createShifts({ organizationId, outbox, reportError }) {
         return saveShift(addSaleToShift(shift, sale), { ...item, payload }, companionRecords);
       }),
 
-    /** Each counts a payment that the server has confirmed, once for each id, and never rejects. */
-    recordSale: (storeId, sale) => recordStoredPayment(storeId, sale, addSaleToShift),
-    recordRefund: (storeId, refund) => recordStoredPayment(storeId, refund, addRefundToShift),
+    /** Takes a sale that was discarded from the outbox out of its shift, as the server's report will never have it. */
+    removeSale: (sale) =>
+      queueUpdate(sale.storeId, async (shift) => {
+        if (shift && shift.id === sale.shiftId) {
+          await saveShift(removeSaleFromShift(shift, sale));
+        }
+      }).catch(reportError),
+
+    /** Call before sending the refund or hand-over payment `id` of the sale `saleId`. For a payment both are equal. */
+    addPendingPayment: (storeId, { id, saleId }) =>
+      updateOpenShift(storeId, async (shift) => {
+        if (!shift.storedPaymentIds.includes(id)) {
+          const { pendingPayments } = removePendingPayment(shift, id);
+          await saveShift({ ...shift, pendingPayments: [...pendingPayments, { id, saleId, sentAt: Date.now() }] });
+        }
+      }),
+
+    /** Counts the pending payments that the server has. It rejects without a connection. */
+    resolvePendingPayments: (storeId) =>
+      Promise.all(getShift(storeId).pendingPayments.map((payment) => resolvePendingPayment(storeId, payment))),
+
+    /** Each counts a pending payment that the server has confirmed, and never rejects. */
+    recordSale,
+    recordRefund,
   };
 }

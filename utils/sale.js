@@ -30,7 +30,7 @@ export function listTaxesByRate(lines) {
  * Returns the request that stores a paid sale.
  * @returns {Schemas['SaleInput']}
  */
-export function buildSale({ id, storeId, lines, taxIncluded, payment, cashierMembershipId }) {
+export function buildSale({ id, storeId, lines, taxIncluded, currencyExponent, payment, cashierMembershipId }) {
   return {
     id,
     storeId,
@@ -44,6 +44,7 @@ export function buildSale({ id, storeId, lines, taxIncluded, payment, cashierMem
     })),
     total: getLinesTotal(lines, taxIncluded),
     taxIncluded,
+    currencyExponent,
     ...payment,
     cashierMembershipId,
     createdAt: new Date().toISOString(),

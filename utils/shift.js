@@ -1,39 +1,42 @@
 import { sumBy } from './decimal';
+import { convertAmount } from './money';
 import { splitPayment } from './sale';
 
 /** @import { Schemas } from '../api/types' */
 
 export const EMPTY_SHIFT_TOTALS = { saleCount: 0, cashSales: 0, cardSales: 0, cashRefunds: 0, cardRefunds: 0 };
 
-export function addSaleToShift(shift, sale) {
+const AMOUNT_FIELDS = ['openingCash', 'countedCash', 'cashSales', 'cardSales', 'cashRefunds', 'cardRefunds'];
+
+function applySale(shift, sale, sign) {
   const { cashAmount, cardAmount } = splitPayment(sale);
+  // A stored sale has no currencyExponent: the server has converted it.
+  const convert = (amount) =>
+    convertAmount(amount, sale.currencyExponent ?? shift.currencyExponent, shift.currencyExponent);
   return {
     ...shift,
-    saleCount: shift.saleCount + 1,
-    cashSales: shift.cashSales + cashAmount,
-    cardSales: shift.cardSales + cardAmount,
+    saleCount: shift.saleCount + sign,
+    cashSales: shift.cashSales + sign * convert(cashAmount),
+    cardSales: shift.cardSales + sign * convert(cardAmount),
   };
 }
+
+export const addSaleToShift = (shift, sale) => applySale(shift, sale, 1);
+export const removeSaleFromShift = (shift, sale) => applySale(shift, sale, -1);
 
 export function addRefundToShift(shift, { method, total }) {
   const field = method === 'cash' ? 'cashRefunds' : 'cardRefunds';
   return { ...shift, [field]: shift[field] + total };
 }
 
-/**
- * Adds to the phone's shift what only the server's report has, such as a refund whose response was lost.
- * Totals only grow, so the larger of the two is the more complete.
- */
-export function mergeStoredShift(shift, storedShift) {
-  const totals = Object.keys(EMPTY_SHIFT_TOTALS).map((field) => [field, Math.max(shift[field], storedShift[field])]);
+/** Returns shift with its amounts in the minor units of currencyExponent, which changes when the currency is corrected. */
+export function convertShift(shift, currencyExponent) {
+  const convert = (amount) => amount && convertAmount(amount, shift.currencyExponent, currencyExponent);
   return {
     ...shift,
-    ...Object.fromEntries(totals),
-    // The server converts these amounts when the currency is corrected.
-    openingCash: storedShift.openingCash,
-    cashMovements: shift.cashMovements.map(
-      (movement) => storedShift.cashMovements.find(({ id }) => id === movement.id) ?? movement,
-    ),
+    ...Object.fromEntries(AMOUNT_FIELDS.map((field) => [field, convert(shift[field])])),
+    currencyExponent,
+    cashMovements: shift.cashMovements.map((movement) => ({ ...movement, amount: convert(movement.amount) })),
   };
 }
 

@@ -23,6 +23,8 @@ test('checkout', async ({ phone, server }) => {
   await phone.saveScreenshot('checkout-payment');
   await phone.tap('Finish sale');
   await phone.saveScreenshot('checkout-summary');
+  await phone.tap('New sale');
+  await phone.saveScreenshot('checkout-last-sale');
 });
 
 test('discounts, parked carts and split payment', async ({ phone, shop }) => {

@@ -2,17 +2,20 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscountSheet } from './DiscountSheet';
+import { LastSaleCard } from './LastSaleCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { LineRow } from '../../components/LineRow';
 import { List } from '../../components/List';
 import { useAccount } from '../../hooks/useAccount';
+import { useLastSale } from '../../hooks/useCart';
 import { getDiscount } from '../../utils/discount';
 import { multiplyPrice } from '../../utils/pricing';
 
 export function CartList({ cart, onScanPress }) {
   const { t } = useTranslation();
   const canDiscount = useAccount().can('discount');
+  const lastSale = useLastSale();
   const { lines, setQuantity, setLineDiscount } = cart;
   const [discountedLineId, setDiscountedLineId] = useState(null);
   const discountedLine = lines.find(({ id }) => id === discountedLineId);
@@ -39,6 +42,7 @@ export function CartList({ cart, onScanPress }) {
       <List
         items={newestLines}
         renderItem={renderLine}
+        header={lines.length === 0 && lastSale ? <LastSaleCard summary={lastSale} /> : null}
         emptyState={
           <EmptyState icon="basket-outline" title={t('checkout.empty.title')} message={t('checkout.empty.message')}>
             <Button label={t('checkout.empty.action')} icon="scan-outline" isCompact onPress={onScanPress} />

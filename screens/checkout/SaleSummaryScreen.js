@@ -11,7 +11,6 @@ import { SaleBreakdown } from '../../components/SaleBreakdown';
 import { SalePrintButtons } from '../../components/SalePrintButtons';
 import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
-import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useServices';
 import { tones } from '../../theme';
@@ -20,7 +19,6 @@ export function SaleSummaryScreen({ navigation, route }) {
   const { summary } = route.params;
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const { membership } = useAccount();
   const { formatMoney } = useFormat();
 
   useEffect(() => {
@@ -29,7 +27,7 @@ export function SaleSummaryScreen({ navigation, route }) {
 
   const footer = (
     <DoubleTapGuard>
-      <SalePrintButtons sale={summary} cashierName={membership.displayName} />
+      <SalePrintButtons sale={summary} cashierName={summary.cashierName} />
       <Button label={t('checkout.summary.newSale')} onPress={navigation.goBack} />
     </DoubleTapGuard>
   );

@@ -39,7 +39,7 @@ export function EntrySheet({ entry, onClose, ...actions }) {
       {lines && (
         <>
           <Divider />
-          <SaleLines lines={lines} />
+          <SaleLines sale={item.payload} />
         </>
       )}
     </Sheet>

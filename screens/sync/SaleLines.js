@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useQueuedMoneyFormat } from './useQueuedMoneyFormat';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -9,10 +10,12 @@ import { layout } from '../../theme';
 const MAX_LINE_COUNT = 50;
 
 /** The lines of a queued sale, so that it can be rung up again. They carry no names, so the catalog supplies them. */
-export function SaleLines({ lines }) {
+export function SaleLines({ sale }) {
   const { t } = useTranslation();
   const { catalog } = useWorkspace();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatNumber } = useFormat();
+  const formatMoney = useQueuedMoneyFormat(sale);
+  const { lines } = sale;
 
   return (
     <>

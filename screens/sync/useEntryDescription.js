@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useQueuedMoneyFormat } from './useQueuedMoneyFormat';
 import { useFormat } from '../../hooks/useFormat';
 import { formatSaleNumber } from '../../utils/sale';
 
@@ -21,7 +22,8 @@ function getAmount({ total, openingCash, countedCash, amount, direction }) {
 /** Returns the icon and the texts of an entry of useSyncQueue. A text that the entry lacks is undefined. */
 export function useEntryDescription({ type, error, item, draft }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatMoney } = useFormat();
+  const { formatDateTime } = useFormat();
+  const formatMoney = useQueuedMoneyFormat(item?.payload);
   const createdAt = (item ?? draft)?.createdAt;
   const reasonKeys = error && [`sync.reasons.${error.code}`, `errors.${error.code}`, 'sync.reasons.unknown'];
 

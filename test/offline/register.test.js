@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createCart } from '../../offline/cart';
 import { createOutbox } from '../../offline/outbox';
-import { writeRecord } from '../../offline/records';
+import { removeRecord, writeRecord } from '../../offline/records';
 import { createShifts } from '../../offline/shifts';
 import { MAX_LINE_COUNT } from '../../utils/cart';
-import { buildShiftReport, mergeStoredShift } from '../../utils/shift';
+import { buildShiftReport } from '../../utils/shift';
 import { buildAccount, STORE } from '../support/builders';
 
 const OWNER = buildAccount();
@@ -16,8 +16,8 @@ const buildLine = (name, overrides) => ({ productId: name, name, unit: 'pcs', qt
 const failNextWrite = () => AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
 
 /** Loads what is stored, as at start-up. The outbox is stopped, so its items stay queued. */
-async function openRegister(me = OWNER) {
-  const options = { organizationId: me.organization.id, getAccount: () => me, reportError() {} };
+async function openRegister(me = OWNER, api = {}) {
+  const options = { api, organizationId: me.organization.id, getAccount: () => me, reportError() {} };
   const outbox = createOutbox(options);
   outbox.stop();
   const shifts = createShifts({ ...options, outbox });
@@ -89,6 +89,45 @@ describe('cart', () => {
     await cart.resume(saleId);
 
     expect((await cart.checkOut(CARD_CHECKOUT)).total).toBe(2500);
+  });
+});
+
+describe('the last sale', () => {
+  test('survives a restart', async () => {
+    const { cart } = await openRegister();
+    cart.addLine(buildLine('Milk'));
+
+    await cart.checkOut(CARD_CHECKOUT);
+
+    expect((await openRegister()).cart.store.getState().lastSale).toMatchObject({
+      total: 250,
+      lines: [{ name: 'Milk' }],
+    });
+  });
+
+  test('is not a sale that could not be stored', async () => {
+    const { cart } = await openRegister();
+    cart.addLine(buildLine('Milk'));
+    failNextWrite();
+
+    await expect(cart.checkOut(CARD_CHECKOUT)).rejects.toMatchObject({ code: 'storage_failed' });
+
+    expect(cart.store.getState().lastSale).toBeNull();
+  });
+
+  test('is rebuilt when a crash stored only its outbox item', async () => {
+    const { cart } = await openRegister();
+    cart.addLine(buildLine('Milk'));
+    const { openCart } = cart.store.getState();
+    await cart.checkOut(CARD_CHECKOUT);
+
+    await writeRecord(CART_KEY, openCart);
+    await removeRecord(`lastSale/${OWNER.organization.id}`);
+
+    expect((await openRegister()).cart.store.getState().lastSale).toMatchObject({
+      total: 250,
+      lines: [{ name: 'Milk' }],
+    });
   });
 });
 
@@ -209,22 +248,91 @@ describe('shifts', () => {
     expect(getReport().expectedCash).toBe(4250);
   });
 
-  test('a refund that is confirmed twice counts once', async () => {
-    const { shifts, getReport } = await openShift();
-    const refund = { id: 'refund-1', method: 'cash', total: 300 };
-
-    await shifts.recordRefund(STORE.id, refund);
-    await shifts.recordRefund(STORE.id, refund);
-
-    expect(getReport()).toMatchObject({ cashRefunds: 300, expectedCash: 4700 });
-  });
-
-  test("the server's report adds a refund whose response was lost, and queued sales remain", async () => {
-    const { cart, getReport } = await openShift();
-    const storedShift = { ...getReport(), cashRefunds: 300 };
-
+  test('a discarded sale no longer counts', async () => {
+    const { cart, shifts, listItems, getReport } = await openShift();
     await sellMilk(cart);
 
-    expect(mergeStoredShift(getReport(), storedShift)).toMatchObject({ cashSales: 250, cashRefunds: 300 });
+    await shifts.removeSale(listItems().at(-1).payload);
+
+    expect(getReport()).toMatchObject({ saleCount: 0, expectedCash: 5000 });
+  });
+
+  test('every queued request names the currency exponent of its amounts', async () => {
+    const { cart, shifts, listItems } = await openShift();
+
+    await sellMilk(cart);
+    await shifts.addCashMovement(STORE.id, { direction: 'out', amount: 1000, note: '' });
+    await shifts.closeShift(STORE.id, { countedCash: 4250 });
+
+    expect(listItems().map(({ payload }) => payload.currencyExponent)).toEqual([2, 2, 2, 2]);
+  });
+
+  test('a shift opened before the currency was corrected continues in the new minor units', async () => {
+    await sellMilk((await openShift()).cart);
+    const { shifts, getReport } = await openRegister(buildAccount('owner', { organization: { currencyExponent: 3 } }));
+
+    await shifts.addCashMovement(STORE.id, { direction: 'out', amount: 10_000, note: '' });
+
+    expect(getReport().expectedCash).toBe(42_500);
+  });
+
+  describe('refunds and hand-over payments', () => {
+    const SALE = { id: 'sale-1', method: 'cash', total: 700 };
+    const REFUND = { id: 'refund-1', saleId: SALE.id, method: 'cash', total: 300 };
+    const HAND_OVER = { id: SALE.id, saleId: SALE.id };
+
+    /** Restarts, and looks the pending payments up on a server that answers with getSale. */
+    async function resolveAfterRestart(getSale) {
+      const register = await openRegister(OWNER, { getSale });
+      await register.shifts.resolvePendingPayments(STORE.id);
+      return register.getReport();
+    }
+    const rejectAsNotFound = () => Promise.reject({ code: 'not_found' });
+
+    test('a refund that is sent and confirmed twice counts once', async () => {
+      const { shifts, getReport } = await openShift();
+
+      for (let attempt = 0; attempt < 2; attempt++) {
+        await shifts.addPendingPayment(STORE.id, REFUND);
+        await shifts.recordRefund(STORE.id, REFUND);
+      }
+
+      expect(getReport()).toMatchObject({ cashRefunds: 300, expectedCash: 4700 });
+    });
+
+    test('a payment whose response was lost counts in addition to queued sales', async () => {
+      const { cart, shifts } = await openShift();
+      await shifts.addPendingPayment(STORE.id, HAND_OVER);
+      await sellMilk(cart);
+
+      const report = await resolveAfterRestart(async () => ({ sale: SALE, refunds: [] }));
+
+      expect(report).toMatchObject({ saleCount: 2, cashSales: 950 });
+    });
+
+    test('a refund whose response was lost counts after the shift has closed', async () => {
+      const { shifts } = await openShift();
+      await shifts.addPendingPayment(STORE.id, REFUND);
+      await shifts.closeShift(STORE.id, { countedCash: 4700 });
+
+      const report = await resolveAfterRestart(async () => ({ sale: SALE, refunds: [REFUND] }));
+
+      expect(report).toMatchObject({ cashSales: 0, cashRefunds: 300, difference: 0 });
+    });
+
+    test('a payment that the server does not have yet stays pending', async () => {
+      await (await openShift()).shifts.addPendingPayment(STORE.id, HAND_OVER);
+
+      expect(await resolveAfterRestart(rejectAsNotFound)).toMatchObject({ cashSales: 0, pendingPayments: [HAND_OVER] });
+    });
+
+    test('a payment that the server does not have after the timeout is dropped', async () => {
+      const { shifts } = await openShift();
+      const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+      await shifts.addPendingPayment(STORE.id, HAND_OVER);
+      clock.mockRestore();
+
+      expect(await resolveAfterRestart(rejectAsNotFound)).toMatchObject({ cashSales: 0, pendingPayments: [] });
+    });
   });
 });
