@@ -1,25 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../hooks/useFormat';
 import { layout, spacing } from '../theme';
-import { Button } from './Button';
 import { Card } from './Card';
 import { Divider } from './Divider';
 import { FigureRow } from './FigureRow';
+import { PagedRowGroup } from './PagedRowGroup';
 import { Row } from './Row';
-import { RowGroup } from './RowGroup';
 import { describeSaleLine, listPaymentRows, listTotalRows } from '../utils/saleText';
-
-// A sale can have thousands of lines, and this is not a virtualized list.
-const LINE_PAGE_SIZE = 50;
 
 /** The lines, discounts, tax by rate and payments of a sale summary or a stored sale. */
 export function SaleBreakdown({ sale }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const [shownLineCount, setShownLineCount] = useState(LINE_PAGE_SIZE);
 
   function renderLine(line) {
     const { name, detail, discount, amount } = describeSaleLine(line, { t, format });
@@ -40,16 +34,7 @@ export function SaleBreakdown({ sale }) {
 
   return (
     <View style={layout.stack}>
-      <RowGroup>
-        {sale.lines.slice(0, shownLineCount).map(renderLine)}
-        {sale.lines.length > shownLineCount && (
-          <Button
-            label={t('checkout.receipt.showMore')}
-            variant="link"
-            onPress={() => setShownLineCount(shownLineCount + LINE_PAGE_SIZE)}
-          />
-        )}
-      </RowGroup>
+      <PagedRowGroup items={sale.lines} renderItem={renderLine} />
       <Card>
         {renderFigures(listTotalRows(sale, { t, format }))}
         <Divider />

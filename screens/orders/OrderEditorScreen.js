@@ -17,17 +17,16 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { useOrderActions } from '../../hooks/useOrders';
+import { useOrderActions, useOrderTotal } from '../../hooks/useOrders';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useIsOnline } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { getLinesTotal } from '../../utils/sale';
 
 /** Edits the `order` param, or places a new order. */
 export function OrderEditorScreen({ navigation, route }) {
   const { order } = route.params ?? {};
   const { t } = useTranslation();
-  const { organization, stores } = useAccount();
+  const { stores } = useAccount();
   const { store } = useSelectedStore();
   const { formatMoney } = useFormat();
   const { createOrder, updateOrder } = useOrderActions();
@@ -35,6 +34,7 @@ export function OrderEditorScreen({ navigation, route }) {
   const isOnline = useIsOnline();
   // Made once, so that saving again after a lost response does not place a second order.
   const [newOrderId] = useState(randomUUID);
+  const [initialValues] = useState(() => toFormValues(order, store.id));
 
   async function placeOrder(values) {
     const { id, number } = await createOrder({ id: newOrderId, storeId: values.storeId, ...toOrderContent(values) });
@@ -51,20 +51,17 @@ export function OrderEditorScreen({ navigation, route }) {
   }
 
   const form = useForm({
-    initialValues: toFormValues(order, store.id),
+    initialValues,
     validationSchema: orderSchema,
     onSubmit: order ? saveOrder : placeOrder,
   });
   const allowExit = useDiscardGuard(form.dirty);
   const { isPickup, lines, storeId } = form.values;
+  const total = useOrderTotal(lines);
 
   const footer = (
     <>
-      <FigureRow
-        label={t('common.total')}
-        value={formatMoney(getLinesTotal(lines, organization.taxIncluded))}
-        isTotal
-      />
+      <FigureRow label={t('common.total')} value={formatMoney(total)} isTotal />
       <Button
         label={t(order ? 'common.save' : 'orders.editor.place')}
         isBusy={form.isSubmitting}

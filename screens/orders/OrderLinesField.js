@@ -7,8 +7,8 @@ import { OrderScanner } from './OrderScanner';
 import { Button } from '../../components/Button';
 import { FieldFrame } from '../../components/FieldFrame';
 import { LineRow } from '../../components/LineRow';
+import { PagedRowGroup } from '../../components/PagedRowGroup';
 import { ProductPickerSheet } from '../../components/ProductPickerSheet';
-import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../hooks/useAccount';
 import { layout, spacing } from '../../theme';
 import { addLine, createEditableLine, setLineQuantity } from '../../utils/orders';
@@ -44,11 +44,6 @@ export function OrderLinesField({ storeId, value: lines, error, onChange }) {
       hint={lines.length === 0 ? t('orders.editor.noLines') : undefined}
     >
       <View style={styles.content}>
-        <RowGroup>
-          {lines.map((line) => (
-            <LineRow key={line.id} line={line} onQuantityChange={setQuantity} />
-          ))}
-        </RowGroup>
         <View style={layout.row}>
           <Button
             label={t('orders.editor.addProduct')}
@@ -67,6 +62,11 @@ export function OrderLinesField({ storeId, value: lines, error, onChange }) {
             style={styles.button}
           />
         </View>
+        {/* Newest first, so that the line just added is on the first page. */}
+        <PagedRowGroup
+          items={[...lines].reverse()}
+          renderItem={(line) => <LineRow key={line.id} line={line} onQuantityChange={setQuantity} />}
+        />
       </View>
       {entryMethod === 'search' && (
         <ProductPickerSheet

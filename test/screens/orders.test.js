@@ -31,10 +31,18 @@ function buildOrder(overrides) {
 }
 const readyPickup = buildOrder({ status: 'ready', nextStatuses: ['handed_over'] });
 
-async function openOrders({ role = 'owner', order = buildOrder(), routes } = {}) {
+const largeOrder = buildOrder({
+  lines: Array.from({ length: 1000 }, (_, index) => ({
+    ...buildOrder().lines[0],
+    productId: `product-${index}`,
+    name: `Product ${index}`,
+  })),
+});
+
+async function openOrders({ role = 'owner', order = buildOrder(), organization, routes } = {}) {
   const counts = { placedCount: 3, confirmedCount: 1, readyCount: 2, handedOverCount: 9, cancelledCount: 0 };
   const app = await renderApp({
-    me: buildAccount(role),
+    me: buildAccount(role, { organization }),
     products: [coffee, cheese, flowers],
     routes: {
       'GET /order-summary': () => ({ items: [{ storeId: STORE.id, ...counts, openTotal: 5000 }] }),
@@ -192,6 +200,25 @@ describe('the editor', () => {
     ]);
   });
 
+  test('the total is previewed at the current tax rate', async () => {
+    await openOrder({ organization: { defaultTaxRate: 10, taxIncluded: false } });
+
+    await press('Edit order');
+
+    expect(await screen.findByText('€12.98')).toBeVisible();
+  });
+
+  test('a product added to 1,000 lines is the first of one page', async () => {
+    await openOrder({ order: largeOrder });
+    await press('Edit order');
+
+    await addProduct('Coffee');
+
+    const names = screen.getAllByText(/^(Product \d+|Coffee)$/);
+    expect(names).toHaveLength(50);
+    expect(names[0]).toHaveTextContent('Coffee');
+  });
+
   test('a ready order cannot be edited', async () => {
     await openOrder({ order: readyPickup });
 
@@ -206,6 +233,14 @@ describe('the detail', () => {
     await press('Call Café Lumen');
 
     expect(device.dialer.call).toHaveBeenCalledWith('+442079460000');
+  });
+
+  test('1,000 lines are shown a page at a time', async () => {
+    await openOrder({ order: largeOrder });
+
+    await press('Show more lines');
+
+    expect(screen.getAllByText(/^Product \d+$/)).toHaveLength(100);
   });
 
   test('a delivery has no Ready step', async () => {
