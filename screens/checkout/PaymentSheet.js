@@ -11,6 +11,7 @@ import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { requestConfirmation } from '../../hooks/confirmation';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useToast } from '../../hooks/useToast';
@@ -42,6 +43,21 @@ export function PaymentSheet({ total, onFinish, onClose }) {
     setTypedAmount(null);
   }
 
+  // The terminal has charged the card part, which the next attempt would charge again.
+  async function confirmClose() {
+    const confirmation = {
+      icon: 'card-outline',
+      title: t('checkout.payment.abandonTitle'),
+      message: t('checkout.payment.abandonMessage', { card: formatMoney(cardAmount) }),
+      confirmLabel: t('checkout.payment.abandon'),
+      cancelLabel: t('checkout.payment.resume'),
+      isDestructive: true,
+    };
+    if (await requestConfirmation(confirmation)) {
+      onClose();
+    }
+  }
+
   const buttonsByStep = {
     cash: { label: t('checkout.payment.finish'), isDisabled: tendered < cashDue, onPress: finish },
     card: { label: t('checkout.payment.finishCard'), onPress: finish },
@@ -66,7 +82,7 @@ export function PaymentSheet({ total, onFinish, onClose }) {
           {formatMoney(total)}
         </Text>
       }
-      onClose={onClose}
+      onClose={isCardPartApproved ? confirmClose : onClose}
       footer={isCardPartApproved ? <DoubleTapGuard>{button}</DoubleTapGuard> : button}
     >
       {/* Takes a scanner's keys, so that its Enter presses no button here. */}

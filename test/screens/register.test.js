@@ -28,6 +28,11 @@ async function typeScan(barcode) {
   await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
 }
 
+async function typeAndEnter(label, text) {
+  await type(label, text);
+  await act(async () => fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } }));
+}
+
 async function finishSale(server) {
   await press(/^Pay/);
   await press('Finish sale');
@@ -187,6 +192,45 @@ describe('keyboard scanner', () => {
     await waitFor(() => expect(server.listBodies('POST /sales')).toMatchObject([{ total: 990, tendered: 990 }]));
   });
 
+  test('a scan into the price prompt is not the price', async () => {
+    await openCheckout();
+    await press('Flowers');
+
+    await typeAndEnter('Price', UNKNOWN_BARCODE);
+
+    expect(screen.getByText(/This looks like a barcode/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Price')).toBeOnTheScreen();
+  });
+
+  test('a scan with leading zeros into the discount prompt is not the discount', async () => {
+    await openCheckout(CASHIER_WITH_DISCOUNT);
+    await typeScan(BARCODE);
+    await press('Discount on the cart');
+
+    await typeAndEnter('Percent off', '00000055');
+
+    expect(screen.getByLabelText('Percent off')).toBeOnTheScreen();
+  });
+
+  test('Enter submits an ordinary price', async () => {
+    await openCheckout();
+    await press('Flowers');
+
+    await typeAndEnter('Price', '12');
+
+    expect(await findPayButton('€12.00')).toBeEnabled();
+  });
+
+  test('the button submits a price of eight digits', async () => {
+    await openCheckout();
+    await press('Flowers');
+
+    await type('Price', '15000000');
+    await press('Done');
+
+    expect(await findPayButton('€15,000,000.00')).toBeEnabled();
+  });
+
   test('a scan on the summary starts the next sale', async () => {
     const { server } = await openCheckout();
     await typeScan(BARCODE);
@@ -219,6 +263,16 @@ describe('payment', () => {
     await screen.findByText('Sale complete');
     expect(screen.getAllByText('€1.10')).not.toHaveLength(0);
     expect(server.listBodies('POST /sales')).toMatchObject([{ method: 'split', cardAmount: 600, tendered: 500 }]);
+  });
+
+  test('closing the payment after the card part was approved asks first', async () => {
+    await openCheckout();
+    await enterCardPart('600');
+    await press('Approved, take the cash');
+
+    await press('Close');
+
+    expect(await screen.findByText(/€6.00 is already on the card/)).toBeOnTheScreen();
   });
 
   test('a card part of the whole total is refused', async () => {
@@ -263,6 +317,18 @@ describe('receipt', () => {
     await pressGuarded('Print');
     return device.printing.printHtml.mock.calls[0][0].html;
   }
+
+  test('the last sale opens from the empty cart after an offline restart', async () => {
+    const app = await openCheckout();
+    await typeScan(BARCODE);
+    await finishSale(app.server);
+    app.server.isReachable = false;
+    await app.restart();
+
+    await press(/Last sale: €9.90/);
+
+    expect(await screen.findByText('Sale complete')).toBeOnTheScreen();
+  });
 
   test('names are escaped', async () => {
     const html = await printReceipt({ organization: { name: '<b>Tom & Co</b>' } });
