@@ -11,7 +11,8 @@ test('a shift and its report', async ({ phone, shop }) => {
   await phone.signIn(shop.ownerPhone);
   await phone.tap('Sell');
   await phone.saveScreenshot('shifts-checkout');
-  await phone.tap(/^No shift is open/);
+  await phone.tap('More actions');
+  await phone.tap('Shift');
   await phone.saveScreenshot('shifts-none');
   await phone.tap('Open shift');
   await phone.fill('Opening cash', '150');

@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useShiftPayments } from '../../hooks/useShiftPayments';
+import { OpenShiftSheet } from '../shifts/OpenShiftSheet';
 
 export function CheckoutBanners({ cart, store }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isOpeningShift, setIsOpeningShift] = useState(false);
   const { shiftId } = useShiftPayments(store.id);
 
   return (
@@ -19,9 +20,10 @@ export function CheckoutBanners({ cart, store }) {
           icon="time-outline"
           message={t('shifts.none.title')}
           actionLabel={t('shifts.open')}
-          onPress={() => navigation.navigate('Shift')}
+          onPress={() => setIsOpeningShift(true)}
         />
       )}
+      {isOpeningShift && <OpenShiftSheet storeId={store.id} onClose={() => setIsOpeningShift(false)} />}
       {!cart.isSaved && <Banner tone="red" message={t('errors.storage_failed')} />}
       {cart.isTooLarge && <Banner tone="red" message={t('errors.amount_too_large')} />}
       {cart.hasIgnoredDiscounts && <Banner icon="pricetag-outline" message={t('checkout.discount.ignored')} />}

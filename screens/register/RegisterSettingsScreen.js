@@ -60,7 +60,6 @@ export function RegisterSettingsScreen({ navigation }) {
           subtitle={t('register.cashiers.refundDetail')}
           {...form.bindChoice('cashiersCanRefund')}
         />
-
         <SwitchRow
           title={t('register.cashiers.discount')}
           subtitle={t('register.cashiers.discountDetail')}

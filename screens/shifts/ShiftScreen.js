@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { CashMovementSheet } from './CashMovementSheet';
 import { CloseShiftSheet } from './CloseShiftSheet';
+import { OpenShiftSheet } from './OpenShiftSheet';
 import { ShiftFigures } from './ShiftFigures';
 import { ShiftSummaryCard } from './ShiftSummaryCard';
-import { AmountSheet } from '../../components/AmountSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -23,7 +23,7 @@ export function ShiftScreen() {
   const { t } = useTranslation();
   const { store } = useSelectedStore();
   const { showSuccess } = useToast();
-  const { report, openShift, addCashMovement, closeShift } = usePhoneShift(store.id);
+  const { report, addCashMovement, closeShift } = usePhoneShift(store.id);
   // 'opening', 'closing', or the direction of a cash movement.
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -70,15 +70,7 @@ export function ShiftScreen() {
           message={t(store.shiftsEnabled ? 'shifts.none.message' : 'shifts.disabled')}
         />
       )}
-      {openSheet === 'opening' && (
-        <AmountSheet
-          title={t('shifts.countTitle')}
-          label={t('shifts.openingCash')}
-          submitLabel={t('shifts.start')}
-          onSubmit={confirmAfter(openShift, 'shifts.toast.opened')}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'opening' && <OpenShiftSheet storeId={store.id} onClose={closeSheet} />}
       {openSheet in ICONS_BY_DIRECTION && (
         <CashMovementSheet
           direction={openSheet}

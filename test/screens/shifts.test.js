@@ -9,9 +9,10 @@ async function openShift() {
     routes: { 'PUT /shifts/:id'() {}, 'POST /shifts/:id/cash-movements'() {} },
   });
   await press(/No shift is open/);
-  await press('Open shift');
   await type('Opening cash', '50');
   await press('Start shift');
+  await press('More actions');
+  await press('Shift');
   return app;
 }
 
