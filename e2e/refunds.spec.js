@@ -1,5 +1,6 @@
 const { placeOrder, storeCardSale } = require('./support/documents');
 const { expect, test } = require('./support/fixtures');
+const { closeShift, enableShifts, openCheckoutMenuEntry, openShift } = require('./support/register');
 
 /** Sells a teapot of 20.00 at 25% off and two cups of 3.00. */
 async function sellTeaSet(shop) {
@@ -23,31 +24,30 @@ async function refundTeapotInCash(phone, sale) {
   await phone.tap('Done');
 }
 
-async function openFindSale(phone) {
-  await phone.tap('More actions');
-  await phone.tap('Find a sale');
-}
-
-async function openShift(phone, shop) {
-  const { id, name, city, timeZone } = shop.store;
-  await shop.request('PUT', `/stores/${id}`, { name, city, timeZone, shiftsEnabled: true });
+async function signInAndOpenShift(phone, shop) {
+  await enableShifts(shop);
   await phone.signIn(shop.ownerPhone);
   await phone.tap('Sell');
-  await phone.tap(/^No shift is open/);
-  await phone.tap('Open shift');
-  await phone.fill('Opening cash', '100');
-  await phone.tap('Start shift');
-  await expect(phone.getControl('Count cash and close')).toBeVisible();
+  await openShift(phone, '100');
+}
+
+/** Opens a shift, and goes on to the last step of a cash hand-over of 11.80. */
+async function startHandOverInShift(phone, shop) {
+  await placeOrder(shop, await shop.addProduct({ name: 'Coffee', salePrice: 590 }), {
+    statuses: ['confirmed', 'ready'],
+  });
+  await signInAndOpenShift(phone, shop);
   await phone.tap('Back');
+  await phone.tap('Orders', 'tab');
+  await phone.tap(/Café Lumen/);
+  await phone.tap('Hand over');
+  await phone.tap('Take payment');
 }
 
 /** Closes the shift, and expects the same cash in this phone's report and in the server's. */
 async function expectShiftCash(phone, shop, expectedCash) {
-  await phone.tap('More actions');
-  await phone.tap('Shift');
-  await phone.tap('Count cash and close');
-  await phone.fill('Counted cash', '0');
-  await phone.tap('Close shift');
+  await openCheckoutMenuEntry(phone, 'Shift');
+  await closeShift(phone, '0');
   await expect(phone.getText('Expected cash').locator('..')).toContainText((expectedCash / 100).toFixed(2));
   expect((await shop.request('GET', '/shifts')).items).toMatchObject([{ expectedCash }]);
 }
@@ -69,7 +69,7 @@ test('a sale is found by the start of its number', async ({ phone, shop }) => {
   const otherSale = await storeCardSale(shop, [{ productId: cup.id, qty: 1, price: 300 }]);
   await phone.signIn(shop.ownerPhone);
   await phone.tap('Sell');
-  await openFindSale(phone);
+  await openCheckoutMenuEntry(phone, 'Find a sale');
   await phone.expectText(new RegExp(otherSale.number));
 
   await phone.fill('Number on the receipt', sale.number.slice(0, 9).toLowerCase());
@@ -80,8 +80,8 @@ test('a sale is found by the start of its number', async ({ phone, shop }) => {
 
 test("a cash refund counts in the phone's open shift", async ({ phone, shop }) => {
   const { sale } = await sellTeaSet(shop);
-  await openShift(phone, shop);
-  await openFindSale(phone);
+  await signInAndOpenShift(phone, shop);
+  await openCheckoutMenuEntry(phone, 'Find a sale');
 
   await refundTeapotInCash(phone, sale);
 
@@ -91,20 +91,29 @@ test("a cash refund counts in the phone's open shift", async ({ phone, shop }) =
 });
 
 test("a payment at hand-over counts in the phone's open shift", async ({ phone, shop }) => {
-  await placeOrder(shop, await shop.addProduct({ name: 'Coffee', salePrice: 590 }), {
-    statuses: ['confirmed', 'ready'],
-  });
-  await openShift(phone, shop);
-  await phone.tap('Back');
-  await phone.tap('Orders', 'tab');
-  await phone.tap(/Café Lumen/);
+  await startHandOverInShift(phone, shop);
 
-  await phone.tap('Hand over');
-  await phone.tap('Take payment');
   await phone.tap('Finish sale');
 
   await phone.expectText('Paid at hand-over');
   await phone.tap('Back');
+  await phone.tap('Sell');
+  await expectShiftCash(phone, shop, 11180);
+});
+
+test("a payment whose response was lost counts in the phone's shift after a restart", async ({ phone, shop }) => {
+  await startHandOverInShift(phone, shop);
+  await phone.page.route(/\/orders\/.+\/status$/, async (route) => {
+    await phone.setOffline(true);
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.tap('Finish sale');
+  await phone.expectText(/^Needs connection\. Check/);
+
+  await phone.restart();
+  await phone.setOffline(false);
+
   await phone.tap('Sell');
   await expectShiftCash(phone, shop, 11180);
 });

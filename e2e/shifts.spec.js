@@ -1,11 +1,19 @@
 const { expect, test } = require('./support/fixtures');
+const {
+  closeShift,
+  enableShifts,
+  expectFigures,
+  finishSale,
+  openCheckoutMenuEntry,
+  openShift,
+  typeScans,
+} = require('./support/register');
 
 const WINE_BARCODE = '4006381333931';
 const CHEESE_LABEL = '2100001027506';
 
 async function openCheckout(phone, shop) {
-  const { id, name, city, timeZone } = shop.store;
-  await shop.request('PUT', `/stores/${id}`, { name, city, timeZone, shiftsEnabled: true });
+  await enableShifts(shop);
   await shop.request('PATCH', '/organization', {
     defaultTaxRate: 5,
     taxIncluded: false,
@@ -18,24 +26,9 @@ async function openCheckout(phone, shop) {
   await phone.tap('Sell');
 }
 
-/** Types each barcode and Enter, as a Bluetooth scanner does. */
-async function typeScans({ page }, ...barcodes) {
-  await expect(page.getByTestId('keyboard-scan-input')).toBeFocused();
-  await page.keyboard.type(barcodes.map((barcode) => `${barcode}\n`).join(''));
-}
-
-async function finishSale(phone, buttonLabel = 'Finish sale') {
-  await phone.tap(buttonLabel);
-  await phone.tap('New sale');
-}
-
 test("a shift's report on the phone, with sales still queued, equals the server's", async ({ phone, shop }) => {
   await openCheckout(phone, shop);
-  await phone.tap(/^No shift is open/);
-  await phone.tap('Open shift');
-  await phone.fill('Opening cash', '50');
-  await phone.tap('Start shift');
-  await phone.tap('Back');
+  await openShift(phone, '50');
 
   await typeScans(phone, WINE_BARCODE);
   await phone.tap('Pay €10.40');
@@ -67,22 +60,14 @@ test("a shift's report on the phone, with sales still queued, equals the server'
 
   await phone.restart();
   await phone.tap('Sell');
-  await phone.tap('More actions');
-  await phone.tap('Shift');
+  await openCheckoutMenuEntry(phone, 'Shift');
   await phone.tap('Cash out');
   await phone.fill('Amount', '20');
   await phone.tap('Save');
-  await phone.tap('Count cash and close');
-  await phone.fill('Counted cash', '65');
-  await phone.tap('Close shift');
-  await phone.expectText('Last shift');
+  await closeShift(phone, '65');
 
-  const expectFigure = (label, value) => expect(phone.getText(label).locator('..')).toHaveText(label + value);
   await phone.expectText('4 sales');
-  await expectFigure('Cash', '€35.90');
-  await expectFigure('Card', '€25.45');
-  await expectFigure('Expected cash', '€65.90');
-  await expectFigure('Difference', '−€0.90');
+  await expectFigures(phone, { Cash: '€35.90', Card: '€25.45', 'Expected cash': '€65.90', Difference: '−€0.90' });
 
   await phone.setOffline(false);
   await expect
@@ -101,4 +86,25 @@ test("a scanner's keys during payment change neither the tendered amount nor the
   await phone.expectText('Not added. Close the payment to scan more.');
   await expect(phone.getText('Received').locator('..')).toContainText('€20.00');
   await expect(phone.getText('Change').locator('..')).toContainText('€9.60');
+});
+
+test('work queued before the currency was corrected is converted on the phone and the server', async ({
+  phone,
+  shop,
+}) => {
+  await openCheckout(phone, shop);
+  await phone.setOffline(true);
+  await openShift(phone, '50');
+  await typeScans(phone, WINE_BARCODE);
+  await phone.tap('Pay €10.40');
+  await finishSale(phone);
+
+  await shop.request('PATCH', '/organization', { currency: 'KWD' });
+  await phone.setOffline(false);
+
+  await openCheckoutMenuEntry(phone, 'Shift');
+  await phone.expectText(/60\.400$/);
+  await expect
+    .poll(async () => (await shop.request('GET', '/shifts')).items)
+    .toMatchObject([{ openingCash: 50_000, cashSales: 10_400 }]);
 });
