@@ -107,15 +107,15 @@ export function createCart({ organizationId, outbox, shifts, getAccount, reportE
     return lastSale;
   }
 
-  /** Replaces a saved cart that is also parked or queued. A queued one becomes the last sale. */
-  async function finishInterruptedMove(cart, queuedSale) {
-    const records = [[openKey, store.getState().openCart]];
-    if (queuedSale && store.getState().lastSale?.id !== queuedSale.id) {
-      const saleLines = queuedSale.lines.map((line, index) => ({ ...cart.lines[index], ...line }));
-      store.setState({ lastSale: buildSaleSummary(queuedSale, saleLines) });
-      records.unshift([lastSaleKey, store.getState().lastSale]);
+  /** Stores what a crash may have left out of the write that queued sale from cart. */
+  async function recoverSale(cart, sale) {
+    await shifts.recoverSale(sale);
+    if (store.getState().lastSale?.id !== sale.id) {
+      const saleLines = sale.lines.map((line, index) => ({ ...cart.lines[index], ...line }));
+      const lastSale = buildSaleSummary(sale, saleLines);
+      store.setState({ lastSale });
+      await writeRecord(lastSaleKey, lastSale).catch(reportError);
     }
-    await writeRecords(records).catch(reportError);
   }
 
   async function parkOpenCart() {
@@ -168,8 +168,11 @@ export function createCart({ organizationId, outbox, shifts, getAccount, reportE
       }
       // On iOS a multi-key write is not atomic for large values, so a crash can leave a moved cart open as well.
       const queuedSale = outbox.store.getState().items.find(({ id }) => id === savedCart.saleId)?.payload;
+      if (queuedSale) {
+        await recoverSale(savedCart, queuedSale);
+      }
       if (queuedSale || parkedCarts.some(({ saleId }) => saleId === savedCart.saleId)) {
-        await finishInterruptedMove(savedCart, queuedSale);
+        await writeRecord(openKey, store.getState().openCart).catch(reportError);
       } else {
         store.setState({ openCart: savedCart });
       }

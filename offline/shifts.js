@@ -17,6 +17,8 @@ const PENDING_PAYMENT_TIMEOUT_MS = 5 * 60 * 1000;
 const isShift = (shift) =>
   typeof shift.id === 'string' && Array.isArray(shift.cashMovements) && Array.isArray(shift.pendingPayments);
 
+const addQueuedSale = (shift, sale) => ({ ...addSaleToShift(shift, sale), lastQueuedSaleId: sale.id });
+
 const removePendingPayment = (shift, paymentId) => ({
   ...shift,
   pendingPayments: shift.pendingPayments.filter(({ id }) => id !== paymentId),
@@ -38,6 +40,11 @@ export function createShifts({ api, organizationId, outbox, getAccount, reportEr
   function getShift(storeId) {
     const shift = store.getState().shiftsByStoreId[storeId];
     return shift && convertShift(shift, getExponent());
+  }
+
+  async function loadShifts() {
+    const shifts = (await readRecords(keyPrefix, isShift)).flatMap(({ data }) => data ?? []);
+    store.setState({ shiftsByStoreId: Object.fromEntries(shifts.map((shift) => [shift.storeId, shift])) });
   }
 
   /** Calls update with the store's shift once earlier updates have settled, so that none overwrites another. */
@@ -102,9 +109,10 @@ export function createShifts({ api, organizationId, outbox, getAccount, reportEr
   return {
     store,
 
-    async load() {
-      const shifts = (await readRecords(keyPrefix, isShift)).flatMap(({ data }) => data ?? []);
-      store.setState({ shiftsByStoreId: Object.fromEntries(shifts.map((shift) => [shift.storeId, shift])) });
+    /** Call first. Updates wait for it. */
+    load() {
+      lastUpdate = loadShifts();
+      return lastUpdate;
     },
 
     /** Opens a shift, unless one is open in the store. */
@@ -150,8 +158,16 @@ export function createShifts({ api, organizationId, outbox, getAccount, reportEr
           return outbox.enqueue(item, companionRecords);
         }
         const payload = { ...sale, shiftId: shift.id };
-        return saveShift(addSaleToShift(shift, sale), { ...item, payload }, companionRecords);
+        return saveShift(addQueuedSale(shift, sale), { ...item, payload }, companionRecords);
       }),
+
+    /** Counts the last queued sale, if a crash stored its outbox item but not its shift. It never rejects. */
+    recoverSale: (sale) =>
+      updateOpenShift(sale.storeId, async (shift) => {
+        if (shift.id === sale.shiftId && shift.lastQueuedSaleId !== sale.id) {
+          await saveShift(addQueuedSale(shift, sale));
+        }
+      }).catch(reportError),
 
     /** Takes a sale that was discarded from the outbox out of its shift, as the server's report will never have it. */
     removeSale: (sale) =>

@@ -248,6 +248,17 @@ describe('shifts', () => {
     expect(getReport().expectedCash).toBe(4250);
   });
 
+  test.each([1, 2])('a sale counts once when a crash stored only %i of its records', async (recordCount) => {
+    const { cart } = await openShift();
+    cart.addLine(buildLine('Milk'));
+    const writePairs = AsyncStorage.multiSet.getMockImplementation();
+    AsyncStorage.multiSet.mockImplementationOnce((pairs) => writePairs(pairs.slice(0, recordCount)));
+
+    await cart.checkOut(CARD_CHECKOUT);
+
+    expect((await openRegister()).getReport()).toMatchObject({ saleCount: 1, cardSales: 250 });
+  });
+
   test('a discarded sale no longer counts', async () => {
     const { cart, shifts, listItems, getReport } = await openShift();
     await sellMilk(cart);
