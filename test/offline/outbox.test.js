@@ -205,3 +205,31 @@ test('a late refusal to a stopped outbox does not restore a sale that the next o
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+/** Opens an outbox that has loaded saleCount pending sales. */
+async function openLongOutbox(saleCount, options) {
+  const { outbox } = await openOutbox();
+  const saleIds = Array.from({ length: saleCount }, (_, index) => `sale-${index}`);
+  outbox.stop();
+  await enqueueSales(outbox, saleIds);
+  return openOutbox(options);
+}
+
+test('sending 1,000 sales changes the state about 100 times', async () => {
+  const { outbox } = await openLongOutbox(1000);
+  const listener = jest.fn();
+  outbox.store.subscribe(listener);
+
+  await outbox.flush();
+
+  expect(listener.mock.calls.length).toBeLessThanOrEqual(101);
+});
+
+test('a long queue that loses its connection keeps exactly the unsent sales', async () => {
+  const getError = (_id, storedIds) => storedIds.length === 15 && new ConnectionError();
+  const { outbox } = await openLongOutbox(1000, { getError });
+
+  await outbox.flush();
+
+  expect(outbox.store.getState().items).toHaveLength(985);
+});
