@@ -7,8 +7,16 @@ export function useConnectionRequest() {
   const { connectionRequest } = useAccount();
 
   async function sendRequest(input) {
-    const request = await api.createConnectionRequest(input);
-    await session.setAccount({ ...session.store.getState().me, connectionRequest: request });
+    try {
+      const request = await api.createConnectionRequest(input);
+      await session.setAccount({ ...session.store.getState().me, connectionRequest: request });
+    } catch (error) {
+      if (error.code !== 'request_pending') {
+        throw error;
+      }
+      // An earlier attempt was stored, but its response was lost.
+      await session.refresh();
+    }
   }
 
   // An approved request is history: the user is in its store, or has since left it.

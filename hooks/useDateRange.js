@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useClock } from './useClock';
 import { useSelectedStore } from './useSelectedStore';
 import { getPresetRange } from '../utils/dateRange';
 import { getLatestDate } from '../utils/dates';
@@ -15,7 +16,7 @@ export function useDateRange(initialSelection) {
     return preset || !from ? { preset: preset ?? 'last7Days' } : { from, to };
   });
 
-  const today = getLatestDate(filteredStores);
+  const today = useClock(() => getLatestDate(filteredStores));
   const { from, to } = selection.preset ? getPresetRange(selection.preset, today) : selection;
   return { from, to, today, preset: selection.preset, selection, select };
 }

@@ -1,26 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CenterAction } from './CenterAction';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useAccount } from '../hooks/useAccount';
-import { colors, layout, radii, shadows, sizes, spacing } from '../theme';
+import { colors, sizes, spacing } from '../theme';
 
 const ICONS_BY_TAB = { Home: 'home', Products: 'pricetags', Orders: 'bag', Stock: 'cube', More: 'grid' };
-const ACTION_RISE = 28;
-
-function getCenterAction(can) {
-  if (can('receive') && !can('sell')) {
-    return { routeName: 'Receipts', icon: 'download-outline', labelKey: 'tabs.receive' };
-  }
-  // The sample store is read-only, so selling starts with connecting a store.
-  return { routeName: can('sell') ? 'Checkout' : 'ConnectStore', icon: 'barcode-outline', labelKey: 'tabs.sell' };
-}
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
-  const action = getCenterAction(useAccount().can);
 
   const tabs = state.routes.map(({ key, name }, index) => {
     const isSelected = index === state.index;
@@ -44,18 +34,7 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.inline) }]}>
       {tabs.slice(0, 2)}
-      <Touchable
-        onPress={() => navigation.navigate(action.routeName)}
-        hitSlop={{ top: ACTION_RISE }}
-        style={styles.item}
-      >
-        <View style={styles.action}>
-          <Icon name={action.icon} size={26} color={colors.onPrimary} />
-        </View>
-        <Text variant="pill" isSecondary fitsOneLine>
-          {t(action.labelKey)}
-        </Text>
-      </Touchable>
+      <CenterAction style={styles.item} />
       {tabs.slice(2)}
     </View>
   );
@@ -70,13 +49,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   item: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  action: {
-    ...layout.center,
-    ...shadows.button,
-    width: sizes.button,
-    height: sizes.button,
-    marginTop: -ACTION_RISE,
-    borderRadius: radii.round,
-    backgroundColor: colors.primary,
-  },
 });

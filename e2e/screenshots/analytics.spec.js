@@ -33,6 +33,10 @@ test('Analytics of the sample store', async ({ phone }) => {
   await phone.signIn(createPhoneNumber());
   await phone.tap('Analytics');
   await saveAnalytics(phone, 'sample');
+  await phone.tap('Today', 'radio');
+  await phone.expectText(/at this time$/);
+  await phone.saveScreenshot('analytics-sample-today');
+  await phone.tap('7 days', 'radio');
   await phone.tap(/Whole milk/);
   await phone.expectText('Stock now');
   await phone.saveScreenshot('analytics-product');

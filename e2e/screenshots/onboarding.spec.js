@@ -24,7 +24,6 @@ test('sign-in', async ({ phone, server }) => {
 test('connecting a store', async ({ phone, server }) => {
   const phoneNumber = createPhoneNumber();
   await phone.signIn(phoneNumber);
-  await phone.saveScreenshot('home-sample');
   await phone.tap('Connect my store');
   await phone.saveScreenshot('connection-form');
   await phone.fill('Business name', 'Harbour Deli');
@@ -32,6 +31,7 @@ test('connecting a store', async ({ phone, server }) => {
   await phone.fill('City', 'Hamburg');
   await phone.tap('Send request');
   await phone.expectText('Pending');
+  await phone.expectNoText('Request sent');
   await phone.saveScreenshot('connection-pending');
   await server.query(
     "UPDATE connection_requests SET status = 'rejected', reject_reason = 'We could not reach you.' WHERE status = 'pending'",
@@ -42,5 +42,6 @@ test('connecting a store', async ({ phone, server }) => {
   await phone.expectText('Pending');
   await approveRequest(server, phoneNumber);
   await phone.expectText('Add your first product');
+  await phone.expectNoText('Request sent');
   await phone.saveScreenshot('home-empty');
 });

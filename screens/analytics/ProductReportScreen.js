@@ -44,7 +44,7 @@ export function ProductReportScreen({ navigation, route }) {
     <>
       <Card>
         <Row
-          leading={<Avatar name={name} />}
+          leading={<Avatar name={name} photoId={product?.photoId} />}
           title={name}
           subtitle={formatDateRange(range)}
           onPress={product && (() => navigation.navigate('Product', { productId }))}

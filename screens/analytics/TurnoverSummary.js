@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from './Figure';
+import { TurnoverChange } from './TurnoverChange';
 import { TurnoverChart } from './TurnoverChart';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
-import { TrendPill } from '../../components/TrendPill';
 import { useFormat } from '../../hooks/useFormat';
 import { useAnalytics } from '../../hooks/useReports';
 import { layout, spacing } from '../../theme';
-import { getPresetRange, getPreviousRange } from '../../utils/dateRange';
+import { getPresetRange } from '../../utils/dateRange';
 
 export function TurnoverSummary({ analytics, range }) {
   const { t } = useTranslation();
@@ -28,14 +28,7 @@ export function TurnoverSummary({ analytics, range }) {
         <Text variant="display" fitsOneLine>
           {formatMoney(analytics.turnover)}
         </Text>
-        {analytics.previousTurnover > 0 && (
-          <View accessible style={layout.row}>
-            <TrendPill current={analytics.turnover} previous={analytics.previousTurnover} />
-            <Text variant="caption" isSecondary style={layout.fill}>
-              {t('analytics.versus', { range: formatDateRange(getPreviousRange(range)) })}
-            </Text>
-          </View>
-        )}
+        <TurnoverChange analytics={analytics} range={range} />
       </View>
       <TurnoverChart dailyTurnover={dailyTurnover} />
       <Divider />

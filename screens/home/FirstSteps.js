@@ -6,7 +6,6 @@ import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../hooks/useAccount';
 import { useCanOpen } from '../../hooks/useCanOpen';
 import { useCatalogStatus } from '../../hooks/useCatalog';
-import { useDashboard } from '../../hooks/useDashboard';
 
 const PRODUCT_STEPS = [
   { routeName: 'ProductEditor', icon: 'pricetags-outline', tone: 'pink' },
@@ -23,11 +22,9 @@ export function FirstSteps() {
   const navigation = useNavigation();
   const canOpen = useCanOpen();
   const { isCurrencyLocked: hasSales } = useAccount().organization;
-  const { isLoading, productCount } = useCatalogStatus();
-  // The account is not fetched again after a sale, and the dashboard is.
-  const hasSalesToday = useDashboard(undefined).data?.saleCount > 0;
+  const { isLoading, error, productCount } = useCatalogStatus();
 
-  if (isLoading || hasSales || hasSalesToday) {
+  if (isLoading || error || hasSales) {
     return null;
   }
   const steps = (productCount === 0 ? PRODUCT_STEPS : SELLING_STEPS).filter(({ routeName }) => canOpen(routeName));

@@ -9,6 +9,7 @@ import { SampleBadge } from '../../components/SampleBadge';
 import { StorePicker } from '../../components/StorePicker';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { useClock } from '../../hooks/useClock';
 import { brandGradient, colors, layout, radii, sizes, spacing } from '../../theme';
 
 /** How far the first card reaches into the header. */
@@ -26,22 +27,24 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { organization, stores } = useAccount();
+  const dayPart = useClock(getDayPart);
 
   return (
     // Vertical, so that its top edge matches the fill behind the status bar.
     <LinearGradient colors={brandGradient.colors} style={styles.header}>
-      <View style={styles.identity}>
+      <View style={layout.row}>
         <View style={styles.logo}>
           <Icon name="storefront" size={22} color={colors.primary} />
         </View>
         <View style={layout.fill}>
           <Text variant="caption" color={colors.onPrimary}>
-            {t(`home.greeting.${getDayPart()}`)}
+            {t(`home.greeting.${dayPart}`)}
           </Text>
-          <Text variant="heading" color={colors.onPrimary} role="heading" numberOfLines={1}>
+          <Text variant="heading" color={colors.onPrimary} role="heading" numberOfLines={2}>
             {organization.name}
           </Text>
         </View>
+        <SampleBadge />
         <IconButton
           icon="person-outline"
           variant="onDark"
@@ -50,9 +53,8 @@ export function HomeHeader() {
         />
       </View>
       {stores.length > 1 && (
-        <View style={layout.spread}>
+        <View style={layout.row}>
           <StorePicker allowsAllStores />
-          <SampleBadge />
         </View>
       )}
     </LinearGradient>
@@ -67,7 +69,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
   },
-  identity: { ...layout.row, gap: spacing.gap },
+
   logo: {
     ...layout.center,
     width: sizes.touchTarget,

@@ -2,10 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ConnectionBanner } from './ConnectionBanner';
+import { DownloadBanner } from './DownloadBanner';
 import { FirstSteps } from './FirstSteps';
 import { HOME_HEADER_OVERLAP, HomeHeader } from './HomeHeader';
 import { LowStockCard } from './LowStockCard';
+import { OpenDraftsCard } from './OpenDraftsCard';
 import { OpenOrdersCard } from './OpenOrdersCard';
 import { QuickActions } from './QuickActions';
 import { TopProducts } from './TopProducts';
@@ -17,6 +18,7 @@ import { useRefreshCatalog } from '../../hooks/useCatalog';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSession } from '../../hooks/useSession';
 import { colors, spacing } from '../../theme';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 import { InvitationCards } from '../team/InvitationCards';
 
 export function HomeScreen() {
@@ -38,10 +40,11 @@ export function HomeScreen() {
         <View style={styles.content}>
           {can('viewAnalytics') && <TurnoverCard />}
           <View style={styles.cards}>
-            {can('viewOrders') && <OpenOrdersCard />}
+            {can('viewOrders') ? <OpenOrdersCard /> : <OpenDraftsCard />}
             <LowStockCard />
           </View>
           <SyncBanner />
+          <DownloadBanner />
           <InvitationCards />
           {!membership && <ConnectionBanner />}
           {can('manageOrganization') && <FirstSteps />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CountCard } from './CountCard';
-import { useCatalogStatus } from '../../hooks/useCatalog';
+import { useFirstDownload } from '../../hooks/useFirstDownload';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useLowStockCounts } from '../../hooks/useStockLevels';
 
@@ -10,7 +10,7 @@ export function LowStockCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { filteredStores } = useSelectedStore();
-  const { isLoading, error } = useCatalogStatus();
+  const { isLoading, error } = useFirstDownload();
   const { lowCount, soldOutCount } = useLowStockCounts(filteredStores);
 
   return (

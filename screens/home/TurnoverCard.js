@@ -9,7 +9,6 @@ import { Text } from '../../components/Text';
 import { TrendPill } from '../../components/TrendPill';
 import { useDashboard } from '../../hooks/useDashboard';
 import { useFormat } from '../../hooks/useFormat';
-import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { layout, spacing } from '../../theme';
 
 const CHART_WIDTH_FRACTION = 0.27;
@@ -19,11 +18,17 @@ export function TurnoverCard() {
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormat();
   const { width } = useWindowDimensions();
-  const { data: dashboard, error } = useDashboard(useSelectedStore().storeFilter);
+  const { data: dashboard, error, refetch } = useDashboard();
+  // After a lost connection the query is fetched again by itself.
+  const hasFailed = Boolean(error) && error.code !== 'offline';
+  const openAnalytics = () => navigation.navigate('Analytics', { preset: 'today' });
 
   function renderNote() {
+    if (hasFailed) {
+      return <Pill label={t('home.loadFailed')} tone="red" icon="refresh" numberOfLines={2} />;
+    }
     if (error) {
-      return <Pill label={t(error.code === 'offline' ? 'states.offline.title' : 'states.error.title')} />;
+      return <Pill label={t('states.offline.title')} icon="cloud-offline-outline" />;
     }
     if (!dashboard) {
       return <Pill label={t('states.loading')} />;
@@ -36,7 +41,7 @@ export function TurnoverCard() {
   }
 
   return (
-    <HomeCard onPress={() => navigation.navigate('Analytics', { preset: 'today' })} style={styles.card}>
+    <HomeCard onPress={hasFailed ? () => refetch() : openAnalytics} style={styles.card}>
       <View style={styles.figures}>
         <Text variant="label" isSecondary>
           {t('home.turnoverToday')}

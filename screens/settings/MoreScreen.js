@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useCanOpen } from '../../hooks/useCanOpen';
 import { DESTINATIONS } from '../../navigation/destinations';
-import { ConnectionBanner } from '../home/ConnectionBanner';
+import { ConnectionBanner } from '../connection/ConnectionBanner';
 
 const ROUTE_NAMES_BY_GROUP = {
   figures: ['Analytics', 'SalesHistory', 'Shifts', 'Export'],

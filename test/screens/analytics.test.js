@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays, listDates, toLocalDate } from '../../utils/dates';
 import { buildAccount, buildProduct, STORE } from '../support/builders';
+import { buildDashboard } from '../support/dashboard';
 import { press, renderApp } from '../support/renderApp';
 
 const getToday = () => toLocalDate(Date.now(), STORE.timeZone);
@@ -121,10 +122,32 @@ test('tapping a bar shows its value', async () => {
   expect(screen.getByText('Mon 2 Mar: €12.50')).toBeOnTheScreen();
 });
 
-test('the change against the previous period is shown', async () => {
+test('a finished period is compared with the one before it', async () => {
   await openAnalytics({ previousTurnover: 5000 });
 
-  expect(screen.getByText('−20%')).toBeOnTheScreen();
+  await press('Choose dates');
+  await press('Yesterday', 'radio');
+
+  expect(await screen.findByText('−20%')).toBeOnTheScreen();
+});
+
+test('the change of a period that ends today covers only its finished days', async () => {
+  // Today has 4000 of 10,000, and the last day of the previous period has 4000 of 9000.
+  const buildWeekOrDay = ({ params }) =>
+    buildAnalytics(params, params.from === params.to ? {} : { turnover: 10_000, previousTurnover: 9000 });
+
+  await openAnalytics({}, { routes: { 'GET /analytics': buildWeekOrDay } });
+
+  expect(await screen.findByText('+20%')).toBeOnTheScreen();
+});
+
+test('today is compared with the same time a week ago', async () => {
+  const dashboard = buildDashboard({ turnover: 4000, lastWeekTurnover: 3200 });
+  await openAnalytics({ previousTurnover: 50_000 }, { routes: { 'GET /dashboard': () => dashboard } });
+
+  await press('Today', 'radio');
+
+  expect(await screen.findByText('+25%')).toBeOnTheScreen();
 });
 
 test('top products can be ranked by revenue', async () => {

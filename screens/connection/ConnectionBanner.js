@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useConnectionPrompt } from './useConnectionPrompt';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { useConnectionRequest } from '../../hooks/useConnectionRequest';
 import { layout, radii, spacing, tones } from '../../theme';
 
-const TONES_BY_STATUS = { none: tones.violet, pending: tones.amber, rejected: tones.red };
+const TONES_BY_STATUS = { none: tones.violet, pending: tones.amber, rejected: tones.red, member: tones.green };
 
 export function ConnectionBanner() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const status = useConnectionRequest().request?.status ?? 'none';
+  const { status, takeStep } = useConnectionPrompt();
   const tone = TONES_BY_STATUS[status];
 
   return (
@@ -25,11 +23,7 @@ export function ConnectionBanner() {
           {t(`connection.banner.${status}.message`)}
         </Text>
       </View>
-      <Button
-        label={t(`connection.banner.${status}.action`)}
-        isCompact
-        onPress={() => navigation.navigate('ConnectStore')}
-      />
+      <Button label={t(`connection.banner.${status}.action`)} isCompact onPress={() => takeStep()} />
     </View>
   );
 }
