@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ExportProgressSheet } from '../../components/ExportProgressSheet';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { RadioRow } from '../../components/RadioRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -14,7 +13,6 @@ import { useExport } from '../../hooks/useExport';
 import { useFormat } from '../../hooks/useFormat';
 import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useIsOnline } from '../../hooks/useServices';
-import { colors } from '../../theme';
 import { ReportFilters } from '../analytics/ReportFilters';
 
 const APPEARANCES_BY_DATA_SET = {
@@ -68,20 +66,12 @@ export function ExportScreen({ route }) {
       <ReportFilters range={range} />
       <RowGroup title={t('export.dataSet')}>
         {Object.entries(APPEARANCES_BY_DATA_SET).map(([option, appearance]) => (
-          <Row
+          <RadioRow
             key={option}
             {...appearance}
             title={t(`export.dataSets.${option}.title`)}
             subtitle={t(`export.dataSets.${option}.description`)}
-            role="radio"
-            aria-checked={option === dataSet}
-            trailing={
-              option === dataSet ? (
-                <Icon name="checkmark-circle" size={24} color={colors.primary} />
-              ) : (
-                <Icon name="ellipse-outline" size={24} color={colors.textSecondary} />
-              )
-            }
+            isSelected={option === dataSet}
             onPress={() => setDataSet(option)}
           />
         ))}

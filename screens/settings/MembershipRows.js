@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { RadioRow } from '../../components/RadioRow';
 import { RowGroup } from '../../components/RowGroup';
 import { requestConfirmation } from '../../hooks/confirmation';
 import { useAccount } from '../../hooks/useAccount';
@@ -9,7 +8,6 @@ import { useAction } from '../../hooks/useAction';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToast } from '../../hooks/useToast';
-import { colors } from '../../theme';
 
 /** Switches between the user's businesses. It is absent when there is no other one. */
 export function MembershipRows() {
@@ -39,22 +37,14 @@ export function MembershipRows() {
   return (
     <RowGroup title={t('settings.businesses.title')}>
       {memberships.map((option) => (
-        <Row
+        <RadioRow
           key={option.id}
           icon="briefcase-outline"
           tone="pink"
           title={option.organizationName}
           subtitle={t(`roles.${option.role}`)}
-          role="radio"
-          aria-checked={isCurrent(option)}
+          isSelected={isCurrent(option)}
           isDisabled={isSwitching || isCurrent(option)}
-          trailing={
-            <Icon
-              name={isCurrent(option) ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={isCurrent(option) ? colors.primary : colors.textSecondary}
-            />
-          }
           onPress={() => switchMembership(option)}
         />
       ))}
