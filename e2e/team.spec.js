@@ -204,8 +204,7 @@ test('an owner transfers the business before deleting the account', async ({ pho
   await phone.tap(/^Maria/);
   await phone.tap('Transfer ownership');
   await phone.expectText('Maria is now the owner');
-  await phone.openFromMore('Settings');
-  await phone.tap('Delete account');
+  await phone.expectText(/you leave every team/);
 
   await confirmDeletion(phone);
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useCountdown } from './useCountdown';
 import { useServices } from './useServices';
@@ -18,6 +19,10 @@ export function useRememberedStoreCode() {
   }, [reportError, session]);
 
   return storeCode;
+}
+
+export function useIsPinRequired() {
+  return useStore(useServices().session.store, (state) => state.isPinRequired);
 }
 
 /** `submitPin` resolves to the cashier's membership, or to null after a refusal, which the other values describe. */

@@ -1,62 +1,46 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ConfirmationHost } from '../components/ConfirmationHost';
-import { OverlayHost } from '../components/OverlayHost';
+import { PinGate } from './PinGate';
+import { listPermittedRoutes } from './routes';
+import { RouteStack } from './RouteStack';
+import { TabNavigator } from './TabNavigator';
+import { WorkspaceProvider } from './WorkspaceProvider';
 import { useAccount } from '../hooks/useAccount';
 import { useServices } from '../hooks/useServices';
 import { getWorkspaceKey } from '../offline/workspace';
 import { authRoutes } from '../screens/auth/routes';
-import { colors } from '../theme';
-import { listPermittedRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
-import { WorkspaceProvider } from './WorkspaceProvider';
 
-const Stack = createNativeStackNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
-const THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.screen },
-};
+const TABS_ROUTE = { name: 'Tabs', getComponent: () => TabNavigator };
+const DELETION_STATE = { routes: [{ name: 'Tabs' }, { name: 'Settings' }, { name: 'DeleteAccount' }] };
 
-function RouteStack({ routes, initialRouteName }) {
-  return (
-    <NavigationContainer theme={THEME}>
-      <StatusBar style="dark" />
-      <OverlayHost>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
-          {routes.map(({ name, getComponent }) => (
-            <Stack.Screen key={name} name={name} getComponent={getComponent} />
-          ))}
-        </Stack.Navigator>
-      </OverlayHost>
-      <ConfirmationHost />
-    </NavigationContainer>
-  );
-}
-
-function SignedInStack() {
+function WorkspaceStack(containerProps) {
   const { can, membership } = useAccount();
   const routes = listPermittedRoutes(can);
   // The key sends the next cashier back to the register.
   return membership?.role === 'cashier' ? (
-    <RouteStack key={membership.id} routes={routes} initialRouteName="Checkout" />
+    <RouteStack key={membership.id} routes={routes} initialRouteName="Checkout" Guard={PinGate} />
   ) : (
-    <RouteStack routes={[{ name: 'Tabs', getComponent: () => TabNavigator }, ...routes]} />
+    <RouteStack routes={[TABS_ROUTE, ...routes]} {...containerProps} />
+  );
+}
+
+function SignedInNavigator({ me }) {
+  // A transfer or a switch of business replaces the workspace and its stack. An account deletion continues in the new one.
+  const [isDeletingAccount, setIsDeletingAccount] = useState(false);
+  const workspaceKey = getWorkspaceKey(me);
+
+  return (
+    <WorkspaceProvider key={workspaceKey} workspaceKey={workspaceKey} me={me}>
+      <WorkspaceStack
+        initialState={isDeletingAccount ? DELETION_STATE : undefined}
+        onStateChange={(state) => setIsDeletingAccount(state?.routes.at(-1).name === 'DeleteAccount')}
+      />
+    </WorkspaceProvider>
   );
 }
 
 export function RootNavigator() {
   const me = useStore(useServices().session.store, (state) => state.me);
-  if (!me) {
-    return <RouteStack routes={authRoutes} />;
-  }
-  const workspaceKey = getWorkspaceKey(me);
-  return (
-    <WorkspaceProvider key={workspaceKey} workspaceKey={workspaceKey} me={me}>
-      <SignedInStack />
-    </WorkspaceProvider>
-  );
+  return me ? <SignedInNavigator me={me} /> : <RouteStack routes={authRoutes} />;
 }

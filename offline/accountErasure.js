@@ -10,22 +10,24 @@ function removeNames(data, names) {
 
 /**
  * Removes the deleted account `me` from the phone: the caches, its name in the unsynced work that
- * colleagues will send, and everything of the organization that was deleted with it.
+ * colleagues will send, and everything of the organizations that were deleted with it.
  */
 export async function eraseAccountData({ device, queryClient, session }, me) {
-  const ownedOrganizationId = me.membership?.role === 'owner' ? me.organization.id : null;
+  const deletedOrganizationIds = me.memberships
+    .filter(({ role }) => role === 'owner')
+    .map(({ organizationId }) => organizationId);
   const names = [me.user.displayName, me.membership?.displayName].filter(Boolean);
 
   queryClient.clear();
   await Promise.all((await device.files.listNames()).map(device.files.remove));
 
   const roster = await session.knownCashiers.readRoster();
-  if (ownedOrganizationId && me.stores.some(({ id }) => id === roster?.storeId)) {
+  if (roster && deletedOrganizationIds.includes(roster.organizationId)) {
     await session.knownCashiers.clear();
   }
 
   for (const { key, data } of await readRecords('', Boolean)) {
-    if (key.split('/').includes(ownedOrganizationId)) {
+    if (key.split('/').some((segment) => deletedOrganizationIds.includes(segment))) {
       await removeRecord(key);
     } else if (data) {
       const anonymousData = removeNames(data, names);

@@ -40,9 +40,9 @@ export function createCashierSignIn({ api, secureStorage, session, reportError }
   }
 
   async function signInOnline(credentials, options) {
-    const { membership } = await session.signIn(await requestToken(credentials, options));
-    await knownCashiers.addMembership(membership, credentials).catch(reportError);
-    return membership;
+    const me = await session.signIn(await requestToken(credentials, options));
+    await knownCashiers.addMembership(me, credentials).catch(reportError);
+    return me.membership;
   }
 
   async function switchOffline(credentials) {

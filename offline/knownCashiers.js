@@ -21,7 +21,7 @@ export class OfflinePinError extends Error {
 
 /**
  * The cashiers who signed in online on this phone, for the store of the latest sign-in.
- * The stored roster is `{ storeId, storeCode, salt, memberships, lockout }`.
+ * The stored roster is `{ organizationId, storeId, storeCode, salt, memberships, lockout }`.
  */
 export function createKnownCashiers(secureStorage) {
   const pinHashes = createPinHashes(secureStorage);
@@ -42,13 +42,13 @@ export function createKnownCashiers(secureStorage) {
     await removeRecord(KEY);
   }
 
-  async function openRoster(storeId) {
+  async function openRoster(organizationId, storeId) {
     const roster = await readRoster();
     if (roster?.storeId === storeId) {
       return roster;
     }
     await clear();
-    return { storeId, salt: randomUUID(), memberships: [], lockout: EMPTY_LOCKOUT };
+    return { organizationId, storeId, salt: randomUUID(), memberships: [], lockout: EMPTY_LOCKOUT };
   }
 
   return {
@@ -58,9 +58,9 @@ export function createKnownCashiers(secureStorage) {
     /** Resolves to `{ storeId, storeCode, ... }` of the latest sign-in, or null. */
     readRoster,
 
-    /** Records a PIN that the server accepted for membership. */
-    async addMembership(membership, { storeCode, pin }) {
-      const roster = await openRoster(membership.storeIds[0]);
+    /** Records a PIN that the server accepted, with the answer of GET /me for its cashier. */
+    async addMembership({ membership, organization }, { storeCode, pin }) {
+      const roster = await openRoster(organization.id, membership.storeIds[0]);
       // PINs are unique within a store, so whoever had this one before has it no longer.
       const previousHolder = await findByPin(roster, pin);
       if (previousHolder) {

@@ -6,6 +6,7 @@ import { readRecord, removeRecord, writeRecord } from './records';
 const TOKEN_KEY = 'sessionToken';
 const ACCOUNT_KEY = 'session/account';
 const ACTING_CASHIER_KEY = 'session/actingCashier';
+const NO_OFFLINE_SWITCH = { actingCashier: null, isPinRequired: false };
 
 const isAccount = (me) => Array.isArray(me.permissions) && Array.isArray(me.stores);
 const isCashier = (membership) => membership?.role === 'cashier';
@@ -15,11 +16,14 @@ const applyActingCashier = (me, actingCashier) => (actingCashier ? { ...me, memb
 /**
  * Holds the token and the last answer of GET /me, so that the app starts without the network.
  * After an offline switch, `me.membership` is `actingCashier`, while the token is still a colleague's.
+ * `isPinRequired` says that the server is reachable again, and needs that cashier's PIN to issue their own token.
  */
 export function createSession({ api, secureStorage, reportError }) {
-  const store = createStore(() => ({ isRestored: false, token: null, me: null, actingCashier: null }));
+  const store = createStore(() => ({ isRestored: false, token: null, me: null, ...NO_OFFLINE_SWITCH }));
   // The answer of GET /me, without actingCashier applied.
   let tokenAccount = null;
+  // The actingCashier of an earlier app run, whose PIN is no longer in memory.
+  let restoredCashier = null;
 
   /** Replaces the account data with an answer that the server gave to the current token. */
   async function setAccount(me) {
@@ -34,7 +38,7 @@ export function createSession({ api, secureStorage, reportError }) {
   async function setActingCashier(membership) {
     const actingCashier = membership.id === tokenAccount.membership.id ? null : membership;
     await (actingCashier ? writeRecord(ACTING_CASHIER_KEY, actingCashier) : removeRecord(ACTING_CASHIER_KEY));
-    store.setState({ actingCashier, me: applyActingCashier(tokenAccount, actingCashier) });
+    store.setState({ actingCashier, isPinRequired: false, me: applyActingCashier(tokenAccount, actingCashier) });
   }
 
   const removeAccountRecords = () => Promise.all([ACCOUNT_KEY, ACTING_CASHIER_KEY].map(removeRecord));
@@ -42,7 +46,7 @@ export function createSession({ api, secureStorage, reportError }) {
   /** Forgets the session on this phone. Unsynced work stays. */
   async function forgetSession() {
     tokenAccount = null;
-    store.setState({ token: null, me: null, actingCashier: null });
+    store.setState({ token: null, me: null, ...NO_OFFLINE_SWITCH });
     await Promise.all([removeAccountRecords(), secureStorage.removeItem(TOKEN_KEY)]);
   }
 
@@ -61,7 +65,7 @@ export function createSession({ api, secureStorage, reportError }) {
 
     const previousToken = store.getState().token;
     tokenAccount = me;
-    store.setState({ token, me, actingCashier: null });
+    store.setState({ token, me, ...NO_OFFLINE_SWITCH });
     if (previousToken) {
       revokeInBackground(previousToken);
     }
@@ -108,6 +112,7 @@ export function createSession({ api, secureStorage, reportError }) {
         // The iOS keychain outlives an uninstall, so a token alone is not a session.
         if (token && me) {
           tokenAccount = me;
+          restoredCashier = actingCashier;
           store.setState({ token, actingCashier, me: applyActingCashier(me, actingCashier) });
         }
       } finally {
@@ -122,6 +127,9 @@ export function createSession({ api, secureStorage, reportError }) {
       // A sign-in or a membership switch during the request makes its answer stale.
       if (store.getState().token === token && tokenAccount?.membership?.id === previousAccount?.membership?.id) {
         await setAccount(me);
+        if (restoredCashier && restoredCashier === store.getState().actingCashier) {
+          store.setState({ isPinRequired: true });
+        }
         await cashierSignIn.confirmOfflineSwitch();
       }
     },

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 
-const { enterStoreCode, submitPin } = require('../support/cashier');
+const { changeCashier, enterStoreCode, signInAsCashier, submitPin } = require('../support/cashier');
 const { test } = require('../support/fixtures');
 const { createShop } = require('../support/shop');
 const { addMember, inviteMember } = require('../support/team');
@@ -25,6 +25,21 @@ test('cashier sign-in', async ({ phone, shop }) => {
     await phone.expectText(message);
   }
   await phone.saveScreenshot('team-cashier-locked');
+});
+
+test('PIN confirmation after an outage', async ({ phone, shop }) => {
+  await shop.addCashier('4821', 'Anna Roth');
+  await shop.addCashier('9053', 'Ben Okafor');
+  await signInAsCashier(phone, shop.store.code, '4821');
+  await changeCashier(phone, '9053');
+  await phone.expectText('Main Street · Ben Okafor');
+  await phone.setOffline(true);
+  await changeCashier(phone, '4821');
+  await phone.expectText('Main Street · Anna Roth');
+  await phone.restart();
+  await phone.setOffline(false);
+  await phone.expectText('Enter your PIN');
+  await phone.saveScreenshot('team-cashier-confirmation');
 });
 
 test('team', async ({ phone, server, shop }) => {

@@ -24,4 +24,10 @@ async function signInAsCashier(phone, storeCode, pin) {
   await expect(phone.getControl('Checkout', 'heading')).toBeVisible();
 }
 
-module.exports = { enterStoreCode, signInAsCashier, submitPin };
+async function changeCashier(phone, pin) {
+  await phone.tap('More actions');
+  await phone.tap(/^Change cashier/);
+  await submitPin(phone, pin);
+}
+
+module.exports = { changeCashier, enterStoreCode, signInAsCashier, submitPin };

@@ -1,26 +1,18 @@
-import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { PinEntry } from './PinEntry';
-import { StoreCodeForm } from './StoreCodeForm';
-import { useRememberedStoreCode } from '../../hooks/useCashierSignIn';
+import { CashierCredentials } from './CashierCredentials';
+import { useAccount } from '../../hooks/useAccount';
 
-export function CashierSignInScreen() {
-  const rememberedCode = useRememberedStoreCode();
-  const [typedCode, setTypedCode] = useState(null);
-  const [isChangingCode, setIsChangingCode] = useState(false);
-  const storeCode = typedCode ?? rememberedCode;
+export function CashierSignInScreen({ navigation }) {
+  const { t } = useTranslation();
+  const currentMembershipId = useAccount()?.membership.id;
 
-  function acceptCode(code) {
-    setTypedCode(code);
-    setIsChangingCode(false);
+  function handleSignIn(membership) {
+    // Any other cashier gets a new navigator, which opens on the register.
+    if (membership.id === currentMembershipId) {
+      navigation.goBack();
+    }
   }
 
-  if (storeCode === null) {
-    return null;
-  }
-  return storeCode === '' || isChangingCode ? (
-    <StoreCodeForm initialCode={storeCode} onSubmit={acceptCode} />
-  ) : (
-    <PinEntry storeCode={storeCode} onChangeCode={() => setIsChangingCode(true)} />
-  );
+  return <CashierCredentials header={{ title: t('auth.cashier.title') }} onSignIn={handleSignIn} />;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,7 +9,6 @@ import { Button } from '../../components/Button';
 import { Keypad } from '../../components/Keypad';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAccount } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useAction';
 import { useCashierSignIn } from '../../hooks/useCashierSignIn';
 import { useDevice } from '../../hooks/useServices';
@@ -20,11 +18,9 @@ import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../utils/pin';
 
 const SHORT_SCREEN_HEIGHT = 760;
 
-export function PinEntry({ storeCode, onChangeCode }) {
+export function PinEntry({ header, storeCode, onChangeCode, onSignIn }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { haptics } = useDevice();
-  const currentMembershipId = useAccount()?.membership.id;
   const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const { submitPin, refusal, lockedSeconds } = useCashierSignIn(storeCode);
   const [pin, setPin] = useState('');
@@ -34,12 +30,11 @@ export function PinEntry({ storeCode, onChangeCode }) {
 
   const [signIn, isSigningIn] = useAction(async () => {
     const membership = await submitPin(pin);
-    if (!membership) {
+    if (membership) {
+      onSignIn?.(membership);
+    } else {
       haptics.signalError();
       setPin('');
-    } else if (membership.id === currentMembershipId) {
-      // Any other cashier gets a new navigator, which opens on the register.
-      navigation.goBack();
     }
   });
 
@@ -49,7 +44,7 @@ export function PinEntry({ storeCode, onChangeCode }) {
 
   return (
     <Screen
-      title={t('auth.cashier.title')}
+      {...header}
       footer={
         <>
           <Keypad onKey={handleKey} isDisabled={isLocked || isSigningIn} />

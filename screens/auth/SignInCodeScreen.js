@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
+import { codeInputStyle } from './codeInputStyle';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
@@ -12,7 +12,6 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useForm } from '../../hooks/useForm';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
-import { typography } from '../../theme';
 import { formatPhone } from '../../utils/phone';
 
 const CODE_LENGTH = 6;
@@ -68,7 +67,7 @@ export function SignInCodeScreen({ route }) {
         autoComplete="sms-otp"
         textContentType="oneTimeCode"
         onChangeText={(text) => form.setFieldValue('code', text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
-        inputStyle={styles.code}
+        inputStyle={codeInputStyle}
       />
       <Button
         variant="link"
@@ -80,7 +79,3 @@ export function SignInCodeScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: typography.key.fontFamily, fontSize: 24, letterSpacing: 10, textAlign: 'center' },
-});

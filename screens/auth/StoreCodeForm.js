@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 
+import { codeInputStyle } from './codeInputStyle';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useForm } from '../../hooks/useForm';
-import { typography } from '../../theme';
 
 const normalizeCode = (text) => text.replace(/\s/g, '').toUpperCase();
 
@@ -18,7 +17,7 @@ const validationSchema = object({
     .matches(/^[A-Z0-9]{6}$/, 'auth.cashier.codeIncomplete'),
 });
 
-export function StoreCodeForm({ initialCode, onSubmit }) {
+export function StoreCodeForm({ header, initialCode, onSubmit }) {
   const { t } = useTranslation();
   const form = useForm({
     initialValues: { storeCode: initialCode },
@@ -27,10 +26,7 @@ export function StoreCodeForm({ initialCode, onSubmit }) {
   });
 
   return (
-    <Screen
-      title={t('auth.cashier.title')}
-      footer={<Button label={t('auth.cashier.continue')} onPress={form.submit} />}
-    >
+    <Screen {...header} footer={<Button label={t('auth.cashier.continue')} onPress={form.submit} />}>
       <Notice icon="storefront-outline" title={t('auth.cashier.codeHeading')} message={t('auth.cashier.codeMessage')} />
       <FormField
         form={form}
@@ -42,12 +38,8 @@ export function StoreCodeForm({ initialCode, onSubmit }) {
         autoComplete="off"
         autoCorrect={false}
         onSubmitEditing={form.submit}
-        inputStyle={styles.code}
+        inputStyle={codeInputStyle}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontFamily: typography.key.fontFamily, fontSize: 24, letterSpacing: 10, textAlign: 'center' },
-});

@@ -5,6 +5,8 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useAction';
+import { useMemberships } from '../../hooks/useMemberships';
 import { SuccessorSheet } from '../team/SuccessorSheet';
 import { useOwnershipTransfer } from '../team/useOwnershipTransfer';
 
@@ -13,6 +15,7 @@ export function OwnedBusinesses({ memberships, value, onChange }) {
   const { t } = useTranslation();
   const { membership } = useAccount();
   const confirmTransfer = useOwnershipTransfer();
+  const [selectMembership] = useAction(useMemberships().selectMembership);
   const [isChoosingSuccessor, setIsChoosingSuccessor] = useState(false);
 
   return (
@@ -24,7 +27,7 @@ export function OwnedBusinesses({ memberships, value, onChange }) {
             tone="amber"
             title={t('team.transfer.action')}
             subtitle={t(id === membership?.id ? 'settings.deletion.transferHint' : 'settings.deletion.switchFirst')}
-            onPress={id === membership?.id ? () => setIsChoosingSuccessor(true) : undefined}
+            onPress={() => (id === membership?.id ? setIsChoosingSuccessor(true) : selectMembership(id))}
           />
           <SwitchRow
             icon="storefront-outline"

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from './MemberRow';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { QueryContent } from '../../components/QueryContent';
 import { RowGroup } from '../../components/RowGroup';
@@ -10,11 +12,17 @@ import { canBecomeOwner } from '../../utils/team';
 
 export function SuccessorSheet({ onSelect, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const team = useTeam();
 
   function selectMember(member) {
     onClose();
     onSelect(member);
+  }
+
+  function openTeam() {
+    onClose();
+    navigation.navigate('Team');
   }
 
   return (
@@ -28,11 +36,14 @@ export function SuccessorSheet({ onSelect, onClose }) {
               ))}
             </RowGroup>
           ) : (
-            <Notice
-              icon="people-outline"
-              title={t('team.transfer.empty.title')}
-              message={t('team.transfer.empty.message')}
-            />
+            <>
+              <Notice
+                icon="people-outline"
+                title={t('team.transfer.empty.title')}
+                message={t('team.transfer.empty.message')}
+              />
+              <Button label={t('team.transfer.empty.action')} onPress={openTeam} />
+            </>
           )
         }
       </QueryContent>

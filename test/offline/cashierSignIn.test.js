@@ -92,6 +92,34 @@ test('an offline switch outlasts a restart and an account refresh', async () => 
   expect(getMembershipId()).toBe('anna');
 });
 
+test('after a restart, the PIN is required once the connection returns', async () => {
+  await signIn(ANNA_PIN);
+  await restart();
+
+  await runOnline(session.refresh);
+
+  expect(session.store.getState().isPinRequired).toBe(true);
+});
+
+test('after a restart, the PIN is not required during the outage', async () => {
+  await signIn(ANNA_PIN);
+  await restart();
+
+  await expect(session.refresh()).rejects.toMatchObject({ code: 'offline' });
+
+  expect(session.store.getState().isPinRequired).toBe(false);
+});
+
+test('a required PIN is accepted when the connection is lost again', async () => {
+  await signIn(ANNA_PIN);
+  await restart();
+  await runOnline(session.refresh);
+
+  await signIn(ANNA_PIN);
+
+  expect(session.store.getState().isPinRequired).toBe(false);
+});
+
 test('the acting cashier gets their own session when the connection returns', async () => {
   await signIn(ANNA_PIN);
 

@@ -16,8 +16,8 @@ export function CurrencySheet({ onClose }) {
   const { currency } = useAccount().organization;
   const { changeCurrency } = useStoreActions();
   const { showSuccess } = useToast();
-  const { hasUnsyncedWork } = useSyncStatus();
   // A queued sale carries no currency, so the server would read its amounts in the new one.
+  const { hasUnsyncedWork } = useSyncStatus();
 
   const form = useForm({
     initialValues: { currency },
