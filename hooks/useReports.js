@@ -5,7 +5,6 @@ import { useSelectedStore } from './useSelectedStore';
 import { useIsOnline } from './useServices';
 import { useWorkspace } from './useWorkspace';
 import { getPreviousRange } from '../utils/dateRange';
-import { addDays } from '../utils/dates';
 
 export function useAnalytics({ from, to }, { enabled = true } = {}) {
   const { api } = useWorkspace();
@@ -39,7 +38,6 @@ export function useTurnoverComparison(analytics, range) {
       basis: 'finishedDays',
       current: turnover - dailyTurnover.at(-1).turnover,
       previous: previousTurnover - lastPreviousDay.turnover,
-      previousRange: { from: previousRange.from, to: addDays(previousRange.to, -1) },
     }
   );
 }

@@ -52,6 +52,7 @@ test('states of Home', async ({ phone, shop }) => {
   await phone.page.unroute(isHomeRequest);
   await phone.restart();
   await phone.expectText('Add your first product');
+  await phone.expectNoText('–');
   await phone.setOffline(true);
   await phone.restart();
   await phone.expectText('Needs connection');

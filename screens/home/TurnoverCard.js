@@ -12,6 +12,8 @@ import { useFormat } from '../../hooks/useFormat';
 import { layout, spacing } from '../../theme';
 
 const CHART_WIDTH_FRACTION = 0.27;
+// A longer amount needs the chart's room.
+const MAX_AMOUNT_LENGTH_WITH_CHART = 10;
 
 export function TurnoverCard() {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function TurnoverCard() {
   const { formatDate, formatMoney } = useFormat();
   const { width } = useWindowDimensions();
   const { data: dashboard, error, refetch } = useDashboard();
+  const amountText = dashboard ? formatMoney(dashboard.turnover) : t('common.unknownValue');
   // After a lost connection the query is fetched again by itself.
   const hasFailed = Boolean(error) && error.code !== 'offline';
   const openAnalytics = () => navigation.navigate('Analytics', { preset: 'today' });
@@ -47,11 +50,11 @@ export function TurnoverCard() {
           {t('home.turnoverToday')}
         </Text>
         <Text variant="display" fitsOneLine>
-          {dashboard ? formatMoney(dashboard.turnover) : t('common.unknownValue')}
+          {amountText}
         </Text>
         <View style={layout.row}>{renderNote()}</View>
       </View>
-      {dashboard && (
+      {dashboard && amountText.length <= MAX_AMOUNT_LENGTH_WITH_CHART && (
         <MiniBarChart
           values={dashboard.dailyTurnover.map((day) => day.turnover)}
           width={width * CHART_WIDTH_FRACTION}
