@@ -10,11 +10,11 @@ const MORE_ENTRIES_BY_NAME = {
   shifts: 'Turnos',
   export: 'Exportar',
   stock: 'Stock',
-  receipts: 'Recepciones',
+  receipts: 'Recepción',
   counts: 'Conteos',
   transfer: 'Traspasar stock',
   reorder: 'Reposición',
-  import: 'Importar productos',
+  import: 'Importar lista',
   team: 'Equipo',
   stores: 'Tiendas',
   register: 'Impuestos y caja',
@@ -71,7 +71,7 @@ test('products and orders', async ({ phone }) => {
 test('a receipt draft', async ({ phone }) => {
   await signInAsOwner(phone);
   await phone.tap('Más', 'tab');
-  await phone.tap('Recepciones');
+  await phone.tap('Recepción');
   await tapFirst(phone, /Borrador/);
   await phone.saveScreenshot('spanish-receipt-editor');
 });

@@ -37,3 +37,9 @@ test('the second page continues the first', async () => {
 
   expect(second.items[0].id).toBe(first.items.at(-1).id + 1);
 });
+
+test("an order's movement names the cashier who handed it over", () => {
+  const movement = listMovements(stores[0].id, 'S-117').find(({ kind }) => kind === 'order');
+
+  expect(movement.memberName).toBe('Cashier 1');
+});
