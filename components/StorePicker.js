@@ -28,7 +28,9 @@ export function StorePicker({ allowsAllStores = false }) {
   return (
     <>
       <Chip
-        label={options.find((option) => option.value === value).label}
+        label={
+          value === ALL_STORES ? t('common.allStoresShort') : options.find((option) => option.value === value).label
+        }
         icon="location-outline"
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
