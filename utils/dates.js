@@ -1,10 +1,12 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
+// A named import is evaluated on first use, which keeps the time zone data out of start-up.
+import { tz } from 'moment-timezone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the calendar day in timeZone at instant, as YYYY-MM-DD. */
 export function toLocalDate(instant, timeZone) {
-  return moment.tz(instant, timeZone).format(DATE_FORMAT);
+  return tz(instant, timeZone).format(DATE_FORMAT);
 }
 
 export function addDays(date, dayCount) {
@@ -38,6 +40,6 @@ export function getLatestDate(stores, instant = Date.now()) {
 
 /** Returns the time zones that the server accepts: UTC and Area/City names. */
 export function listTimeZones() {
-  const names = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  const names = tz.countries().flatMap((country) => tz.zonesForCountry(country));
   return [...new Set(names), 'UTC'].sort();
 }

@@ -1,4 +1,6 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
+// A named import is evaluated on first use, which keeps the time zone data out of start-up.
+import { tz } from 'moment-timezone';
 
 import { toLocalDate } from './dates';
 import { toMajorUnits } from './money';
@@ -47,12 +49,12 @@ export function createFormatter({ locale, uses24hourClock, currency, currencyExp
 
   /** Leaves out the year when both dates are in the current one. */
   function formatDateRange({ from, to }) {
-    const currentYear = moment.tz(timeZone).format('YYYY');
+    const currentYear = tz(timeZone).format('YYYY');
     const pattern = from.startsWith(currentYear) && to.startsWith(currentYear) ? 'short' : 'medium';
     return from === to ? formatDate(to, pattern) : `${formatDate(from, pattern)} – ${formatDate(to, pattern)}`;
   }
 
-  const formatTime = (instant, zone = timeZone) => moment.tz(instant, zone).format(timePattern);
+  const formatTime = (instant, zone = timeZone) => tz(instant, zone).format(timePattern);
 
   function formatDateTime(instant, zone = timeZone) {
     const date = formatDate(toLocalDate(instant, zone), 'short');
