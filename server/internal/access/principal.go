@@ -21,6 +21,9 @@ type Principal struct {
 	MembershipID   uuid.UUID
 	Role           schema.Role
 	Policy         Policy
+	// CurrencyExponent can change during the request unless IsCurrencyFinal, which holds from the first sale on.
+	CurrencyExponent int
+	IsCurrencyFinal  bool
 	// Stores has every store of the organization, so that an unassigned store is told from an unknown one.
 	Stores []Store
 }

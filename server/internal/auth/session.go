@@ -42,10 +42,12 @@ func (s *Service) CreateSession(tx *gorm.DB, session Session) (string, error) {
 	return s.signToken(jwt.RegisteredClaims{Subject: session.ID.String(), Audience: jwt.ClaimStrings{sessionAudience}})
 }
 
+// With EXISTS instead of ORDER BY, PostgreSQL could scan every sale for an organization that has none.
 const principalQuery = `
 	SELECT sessions.user_id, sessions.organization_id, sessions.membership_id, sessions.expires_at,
 		memberships.role, organizations.cashiers_can_refund, organizations.cashiers_can_discount,
-		coalesce(organizations.default_tax_rate, 0) AS default_tax_rate, organizations.tax_included,
+		coalesce(organizations.default_tax_rate, 0) AS default_tax_rate, organizations.tax_included, organizations.currency_exponent,
+		(SELECT true FROM sales WHERE organization_id = sessions.organization_id ORDER BY id LIMIT 1) AS is_currency_final,
 		(SELECT json_agg(json_build_object(
 			'id', stores.id, 'name', stores.name, 'timeZone', stores.time_zone,
 			'isAssigned', memberships.role = 'owner' OR EXISTS (
@@ -59,13 +61,15 @@ const principalQuery = `
 	WHERE sessions.id = ? AND sessions.expires_at > ? AND (memberships.active AND memberships.status = 'accepted') IS NOT FALSE`
 
 type principalRow struct {
-	UserID         uuid.UUID
-	OrganizationID uuid.UUID
-	MembershipID   uuid.UUID
-	ExpiresAt      time.Time
-	Role           schema.Role
-	Policy         access.Policy  `gorm:"embedded"`
-	Stores         []access.Store `gorm:"serializer:json"`
+	UserID           uuid.UUID
+	OrganizationID   uuid.UUID
+	MembershipID     uuid.UUID
+	ExpiresAt        time.Time
+	Role             schema.Role
+	CurrencyExponent int
+	IsCurrencyFinal  bool
+	Policy           access.Policy  `gorm:"embedded"`
+	Stores           []access.Store `gorm:"serializer:json"`
 }
 
 // Authenticate returns the principal of token and renews its session. It reads the database
@@ -87,7 +91,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (access.Princi
 // LoadPrincipal returns the current principal of the session and renews it. Error code: invalid_session.
 func LoadPrincipal(db *gorm.DB, sessionID uuid.UUID, now time.Time) (access.Principal, error) {
 	var row principalRow
-	result := db.Raw(principalQuery, sessionID, now).Scan(&row)
+	// Unlike Scan, Find does not format the statement for the logger.
+	result := db.Raw(principalQuery, sessionID, now).Find(&row)
 	if result.Error != nil {
 		return access.Principal{}, result.Error
 	}
@@ -101,13 +106,15 @@ func LoadPrincipal(db *gorm.DB, sessionID uuid.UUID, now time.Time) (access.Prin
 		}
 	}
 	return access.Principal{
-		SessionID:      sessionID,
-		UserID:         row.UserID,
-		OrganizationID: row.OrganizationID,
-		MembershipID:   row.MembershipID,
-		Role:           row.Role,
-		Policy:         row.Policy,
-		Stores:         row.Stores,
+		SessionID:        sessionID,
+		UserID:           row.UserID,
+		OrganizationID:   row.OrganizationID,
+		MembershipID:     row.MembershipID,
+		Role:             row.Role,
+		Policy:           row.Policy,
+		CurrencyExponent: row.CurrencyExponent,
+		IsCurrencyFinal:  row.IsCurrencyFinal,
+		Stores:           row.Stores,
 	}, nil
 }
 

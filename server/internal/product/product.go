@@ -72,8 +72,9 @@ func (p Product) toSchema(includesCost bool) schema.Product {
 // Error code: unknown_product.
 func LoadProducts(db *gorm.DB, organizationID uuid.UUID, ids []uuid.UUID) (map[uuid.UUID]Product, error) {
 	var rows []Product
-	err := db.Raw("SELECT * FROM products WHERE organization_id = ? AND id = ANY (?::uuid[])",
-		organizationID, database.Array(ids)).Scan(&rows).Error
+	// The subquery hides the array's length, for which PostgreSQL would otherwise plan each call anew.
+	err := db.Raw("SELECT * FROM products WHERE organization_id = ? AND id = ANY ((SELECT ?::uuid[])::uuid[])",
+		organizationID, database.Array(ids)).Find(&rows).Error
 	if err != nil {
 		return nil, err
 	}

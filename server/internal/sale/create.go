@@ -23,15 +23,11 @@ import (
 func (s *Service) CreateSale(ctx context.Context, principal access.Principal, input schema.SaleInput) (result schema.Sale, isCreated bool, err error) {
 	db := s.db.WithContext(ctx)
 	var sold sale
-	err = db.Transaction(func(tx *gorm.DB) error {
-		rescaling, err := store.LockRescaling(tx, principal.OrganizationID, input.CurrencyExponent)
-		if err != nil {
+	err = runWithRescaling(db, principal, input.CurrencyExponent, func(db *gorm.DB, rescaling store.Rescaling) (err error) {
+		if sold, err = buildSale(db, principal, input, rescaling, s.now()); err != nil {
 			return err
 		}
-		if sold, err = buildSale(tx, principal, input, rescaling, s.now()); err != nil {
-			return err
-		}
-		isCreated, err = insertSale(tx, sold)
+		isCreated, err = insertSale(db, sold)
 		return err
 	})
 	if err != nil {
@@ -52,6 +48,20 @@ func (s *Service) CreateSale(ctx context.Context, principal access.Principal, in
 	return stored.toSchema(), false, nil
 }
 
+// runWithRescaling opens a transaction only when the amounts may need converting. It would add three round trips to every sale.
+func runWithRescaling(db *gorm.DB, principal access.Principal, sentExponent *int, write func(*gorm.DB, store.Rescaling) error) error {
+	if sentExponent == nil || principal.IsCurrencyFinal && *sentExponent == principal.CurrencyExponent {
+		return write(db, store.Rescaling{})
+	}
+	return db.Transaction(func(tx *gorm.DB) error {
+		rescaling, err := store.LockRescaling(tx, principal.OrganizationID, sentExponent)
+		if err != nil {
+			return err
+		}
+		return write(tx, rescaling)
+	})
+}
+
 // CreateOrderSale stores the payment for an order and deducts its stock, inside tx, which holds
 // the order's row lock. Its error codes are those of CreateSale; any stored id is an id_conflict.
 func CreateOrderSale(tx *gorm.DB, principal access.Principal, orderID uuid.UUID, input schema.SaleInput, now time.Time) error {
@@ -67,39 +77,19 @@ func CreateOrderSale(tx *gorm.DB, principal access.Principal, orderID uuid.UUID,
 	return err
 }
 
-// Round trips dominate the cost of a sale, so this one statement also sets the lock timeout,
-// which keeps one busy store from filling the connection pool.
-const insertSaleStatement = `
-	WITH inserted AS (
-		INSERT INTO sales SELECT * FROM jsonb_populate_record(NULL::sales, @sale)
-		ON CONFLICT (organization_id, id) DO NOTHING RETURNING id
-	), lines AS (
-		INSERT INTO sale_lines SELECT * FROM jsonb_populate_recordset(NULL::sale_lines, @lines)
-		WHERE EXISTS (SELECT FROM inserted)
-	)
-	SELECT set_config('lock_timeout', '3s', true) FROM inserted`
-
-// insertSale writes the sale and its movements inside tx. It writes nothing and returns false when the id exists.
-func insertSale(tx *gorm.DB, sold sale) (bool, error) {
-	insertion := tx.Exec(insertSaleStatement, database.Args{"sale": database.JSON(sold), "lines": database.JSON(sold.Lines)})
-	if database.IsViolation(insertion.Error, "sales_cashier_fkey") {
-		return false, apperror.Invalid("unknown_cashier", "membership %s is not in this organization", sold.CashierMembershipID)
-	}
-	if insertion.Error != nil || insertion.RowsAffected == 0 {
-		return false, insertion.Error
-	}
-
-	var movements []stock.Movement
+// insertSale writes the sale and applies its movements, like stock.ApplyMovements, in one statement,
+// so it needs no transaction. It writes nothing and returns false when the id exists.
+func insertSale(db *gorm.DB, sold sale) (isCreated bool, err error) {
+	movements := []stock.Movement{}
 	for _, line := range sold.Lines {
 		if line.ProductID != nil {
 			movements = append(movements, stock.Movement{ProductID: *line.ProductID, QuantityDelta: -line.Qty, OccurredAt: sold.CreatedAt})
 		}
 	}
-	return true, stock.ApplyMovements(tx, stock.Document{
-		OrganizationID: sold.OrganizationID,
-		StoreID:        sold.StoreID,
-		Kind:           schema.MovementKindSale,
-		ID:             sold.ID,
-		MembershipID:   sold.CashierMembershipID,
-	}, movements)
+	err = db.Raw("SELECT insert_sale(jsonb_populate_record(NULL::sales, ?), ?, ?)",
+		database.JSON(sold), database.JSON(sold.Lines), database.JSON(movements)).Row().Scan(&isCreated)
+	if database.IsViolation(err, "sales_cashier_fkey") {
+		return false, apperror.Invalid("unknown_cashier", "membership %s is not in this organization", sold.CashierMembershipID)
+	}
+	return isCreated, err
 }
