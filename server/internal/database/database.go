@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -22,7 +24,18 @@ const connectionLifetime = time.Minute
 
 // Open connects to databaseURL with a pool of poolSize connections.
 func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(databaseURL), &gorm.Config{
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse the database URL: %w", err)
+	}
+	// JIT compilation takes longer than it saves on every statement that is costly enough to trigger it.
+	config.RuntimeParams["jit"] = "off"
+	pool := stdlib.OpenDB(*config)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	pool.SetConnMaxLifetime(connectionLifetime)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// Operations that write more than one statement open their own transaction.
 		SkipDefaultTransaction: true,
 		// Failed statements are returned as errors; their parameter values must not reach the log.
@@ -31,13 +44,6 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(poolSize)
-	pool.SetMaxIdleConns(poolSize)
-	pool.SetConnMaxLifetime(connectionLifetime)
 	return db, nil
 }
 

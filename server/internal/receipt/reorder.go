@@ -29,15 +29,17 @@ const reorderListQuery = `
 	WITH candidates AS MATERIALIZED (
 		SELECT products.id AS product_id, name, unit, min_stock, purchase_price AS unit_cost,
 			coalesce(quantity, 0) AS quantity, greatest(quantity, 0) AS available_qty,
-			greatest(round((
-				SELECT -sum(quantity_delta) FROM stock_movements
-				WHERE organization_id = @organizationID AND store_id = @storeID AND product_id = products.id
-					AND occurred_at >= @windowStart AND kind IN ('sale', 'order', 'refund')
-			) / (
-				SELECT greatest(extract(epoch FROM @now - greatest(min(occurred_at), @windowStart)) / 86400, @minSalesWindowDays)
+			coalesce((
+				SELECT round(-sum(quantity_delta) / (
+					SELECT greatest(extract(epoch FROM @now - greatest(min(occurred_at), @windowStart)) / 86400, @minSalesWindowDays)
+					FROM stock_movements
+					WHERE organization_id = @organizationID AND store_id = @storeID AND product_id = products.id
+				), 3)
 				FROM stock_movements
 				WHERE organization_id = @organizationID AND store_id = @storeID AND product_id = products.id
-			), 3), 0) AS daily_sales
+					AND occurred_at >= @windowStart AND kind IN ('sale', 'order', 'refund')
+				HAVING sum(quantity_delta) < 0
+			), 0) AS daily_sales
 		FROM products
 		LEFT JOIN stock_levels ON stock_levels.organization_id = @organizationID AND store_id = @storeID AND product_id = products.id
 		WHERE products.organization_id = @organizationID AND active AND tracks_stock AND NOT deleted
