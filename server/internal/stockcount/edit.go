@@ -85,7 +85,7 @@ func editDraft(tx *gorm.DB, header draft.Header, operations []schema.StockCountO
 	if err != nil {
 		return err
 	}
-	return insertLines(tx, edited.count, slices.Collect(maps.Values(edited.linesByProductID)))
+	return saveLines(tx, edited.count, slices.Collect(maps.Values(edited.linesByProductID)))
 }
 
 // For each product, the latest posted count in the chain that covers it. A full count covers

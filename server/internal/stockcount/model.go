@@ -43,7 +43,8 @@ func selectLines(db *gorm.DB, count stockCount) *gorm.DB {
 	return db.Model(&stockCountLine{}).Where("organization_id = ? AND stock_count_id = ?", count.OrganizationID, count.ID)
 }
 
-func insertLines(tx *gorm.DB, count stockCount, lines []stockCountLine) error {
+// saveLines inserts lines. Of a line that exists, it updates only what posting computes.
+func saveLines(tx *gorm.DB, count stockCount, lines []stockCountLine) error {
 	if len(lines) == 0 {
 		return nil
 	}
@@ -51,5 +52,7 @@ func insertLines(tx *gorm.DB, count stockCount, lines []stockCountLine) error {
 		INSERT INTO stock_count_lines (organization_id, stock_count_id, product_id, is_counted, counted_qty, counted_at, expected_qty, unit_cost)
 		SELECT ?, ?, * FROM jsonb_to_recordset(?) AS line (
 			product_id uuid, is_counted boolean, counted_qty numeric, counted_at timestamptz, expected_qty numeric, unit_cost bigint
-		)`, count.OrganizationID, count.ID, database.JSON(lines)).Error
+		)
+		ON CONFLICT (organization_id, stock_count_id, product_id)
+		DO UPDATE SET expected_qty = excluded.expected_qty, unit_cost = excluded.unit_cost`, count.OrganizationID, count.ID, database.JSON(lines)).Error
 }

@@ -1,6 +1,7 @@
 package stockcount
 
 import (
+	"bytes"
 	"context"
 	"slices"
 
@@ -9,6 +10,7 @@ import (
 
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
+	"tillory/server/internal/database"
 	"tillory/server/internal/draft"
 	"tillory/server/internal/event"
 	"tillory/server/internal/schema"
@@ -36,7 +38,15 @@ func applyCorrections(tx *gorm.DB, principal access.Principal, id uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	// The balances are read under the store's lock. An offline sale that commits first
+	// Sales wait for the store's lock, so the lines are stored before it, and only those that change again after it.
+	preliminaryLines, err := computeLines(tx, count)
+	if err != nil {
+		return err
+	}
+	if err := saveChangedLines(tx, count, preliminaryLines, nil); err != nil {
+		return err
+	}
+	// The final balances are read under the store's lock. An offline sale that commits first
 	// is part of them, and one that commits later sees counted_at and is offset.
 	if _, err := stock.LockStore(tx, count.OrganizationID, count.StoreID); err != nil {
 		return err
@@ -49,22 +59,37 @@ func applyCorrections(tx *gorm.DB, principal access.Principal, id uuid.UUID) err
 		return apperror.Invalid("empty_draft", "stock count %s has no counted line", count.ID)
 	}
 
-	var listedLines []stockCountLine
+	var listedProductIDs []uuid.UUID
 	movements := make([]stock.Movement, len(lines))
 	for index, line := range lines {
 		if err := stock.CheckUnit(line.Name, line.Unit, line.CountedQty); err != nil {
 			return err
 		}
 		if line.isListed() {
-			listedLines = append(listedLines, line)
+			listedProductIDs = append(listedProductIDs, line.ProductID)
 		}
 		movements[index] = stock.Movement{ProductID: line.ProductID, QuantityDelta: line.CountedQty - line.ExpectedQty, OccurredAt: line.CountedAt}
 	}
-	if err := selectLines(tx, count).Delete(&stockCountLine{}).Error; err != nil {
+	if err := saveChangedLines(tx, count, lines, indexByProductID(preliminaryLines)); err != nil {
 		return err
 	}
-	if err := insertLines(tx, count, listedLines); err != nil {
+	err = selectLines(tx, count).
+		Where("product_id NOT IN (SELECT unnest(CAST(? AS uuid[])))", database.Array(listedProductIDs)).Delete(&stockCountLine{}).Error
+	if err != nil {
 		return err
 	}
+	// Writing in index order takes a third less time.
+	slices.SortFunc(movements, func(a, b stock.Movement) int { return bytes.Compare(a.ProductID[:], b.ProductID[:]) })
 	return stock.ApplyMovements(tx, stock.NewDocument(principal, count.StoreID, schema.MovementKindCount, count.ID), movements)
+}
+
+// saveChangedLines stores the listed lines that differ from savedByProductID.
+func saveChangedLines(tx *gorm.DB, count stockCount, lines []stockCountLine, savedByProductID map[uuid.UUID]stockCountLine) error {
+	var changedLines []stockCountLine
+	for _, line := range lines {
+		if line.isListed() && line != savedByProductID[line.ProductID] {
+			changedLines = append(changedLines, line)
+		}
+	}
+	return saveLines(tx, count, changedLines)
 }

@@ -69,7 +69,7 @@ func (s *Service) GetCount(ctx context.Context, principal access.Principal, id u
 const countLinesQuery = `
 	WITH counted AS (
 		SELECT product_id, counted_qty, counted_at FROM stock_count_lines
-		WHERE organization_id = @organizationID AND stock_count_id = @countID
+		WHERE organization_id = @organizationID AND stock_count_id = @countID AND is_counted
 	), lines AS (
 		SELECT product_id, true AS is_counted, counted_qty, counted_at FROM counted
 		UNION ALL
