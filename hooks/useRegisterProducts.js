@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import { useAccount } from './useAccount';
 import { useWorkspace } from './useWorkspace';
@@ -14,20 +14,27 @@ const POPULAR_STALE_TIME_MS = 60 * 60 * 1000;
 /** Returns the products that get a one-tap button: those sold often in storeId, then those without a barcode. */
 export function useQuickProducts(storeId) {
   const { catalog, popularProducts } = useWorkspace();
-  const productsWithoutBarcode = useStore(catalog.store, catalog.listProductsWithoutBarcode);
-  const popularIds = useStore(popularProducts.store, (state) => state.productIdsByStoreId[storeId]);
+  const popularIds = useStore(
+    popularProducts.store,
+    useShallow((state) => state.productIdsByStoreId[storeId]),
+  );
   useQuery({
     queryKey: ['catalog', 'popular', storeId],
     queryFn: () => popularProducts.sync(storeId),
     staleTime: POPULAR_STALE_TIME_MS,
+    // The list arrives through the store, so the request's progress need not render the buttons.
+    notifyOnChangeProps: [],
   });
 
-  return useMemo(() => {
-    const popular = (popularIds ?? []).map(catalog.getProduct);
-    return [...new Set([...popular, ...productsWithoutBarcode])]
-      .filter((product) => product?.active)
-      .slice(0, MAX_QUICK_PRODUCT_COUNT);
-  }, [catalog, popularIds, productsWithoutBarcode]);
+  return useStore(
+    catalog.store,
+    useShallow(() => {
+      const popular = (popularIds ?? []).map(catalog.getProduct);
+      return [...new Set([...popular, ...catalog.listProductsWithoutBarcode()])]
+        .filter((product) => product?.active)
+        .slice(0, MAX_QUICK_PRODUCT_COUNT);
+    }),
+  );
 }
 
 /** Returns the lookups of scanned and typed codes. They need no request. */

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import * as chipModule from '../../components/Chip';
 import * as listModule from '../../components/List';
 import * as pillModule from '../../components/Pill';
 import * as stepperModule from '../../components/Stepper';
@@ -14,6 +15,7 @@ const products = ['Apples', 'Bread', 'Cheese', 'Dates'].map((name) =>
 const [apples] = products;
 
 const spies = {
+  Chip: jest.spyOn(chipModule, 'Chip'),
   List: jest.spyOn(listModule, 'List'),
   Pill: jest.spyOn(pillModule, 'Pill'),
   Stepper: jest.spyOn(stepperModule, 'Stepper'),
@@ -108,4 +110,21 @@ test('a catalog event does not rebuild the search index', async () => {
 
   await screen.findByText('Red apples');
   expect(spies.createSearchIndex).not.toHaveBeenCalled();
+});
+
+test("a catalog event about another product does not render the register's quick buttons", async () => {
+  await sendChange(await openScanner(), 'GET /products', { ...apples, salePrice: 300 }, { topic: 'catalog' });
+
+  expect(spies.Chip).not.toHaveBeenCalled();
+});
+
+test('a long product list grows by 500 rows when its end is reached', async () => {
+  await renderApp({ products: Array.from({ length: 1200 }, () => buildProduct()) });
+  await press(/Products$/, 'tab');
+  await screen.findAllByText('Dark chocolate');
+  const getListProps = () => listFirstArguments(spies.List).at(-1);
+
+  await act(async () => getListProps().onEndReached());
+
+  expect(getListProps().items).toHaveLength(1000);
 });
