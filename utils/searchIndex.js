@@ -28,6 +28,8 @@ function createSortedEntries(products) {
   return sortedNames.map(({ product }, index) => ({ product, name: names[index], codes: joinCodes(product) }));
 }
 
+const concatenateCodes = (entries) => entries.map(({ codes }) => codes).join('');
+
 function mergeEntries(entries, addedEntries) {
   const mergedEntries = [];
   let addedIndex = 0;
@@ -43,6 +45,8 @@ function mergeEntries(entries, addedEntries) {
 /** Finds products by search text, in the order of their names. A change updates the index without rebuilding it. */
 export function createSearchIndex(products) {
   let entries = createSortedEntries(products);
+  // One search of this text tells that a query matches no code. It may still hold removed codes.
+  let allCodes = concatenateCodes(entries);
 
   return {
     /** Applies the `{ previous, next }` changes of a synced table. */
@@ -50,17 +54,23 @@ export function createSearchIndex(products) {
       const addedEntries = createSortedEntries(changes.flatMap(({ next }) => next ?? []));
       const removedProducts = new Set(changes.map(({ previous }) => previous));
       entries = mergeEntries(entries, addedEntries).filter(({ product }) => !removedProducts.has(product));
+      allCodes += concatenateCodes(addedEntries);
     },
 
     /** Returns the products whose name has every word of query, or whose SKU or barcode starts with it. */
     search(query) {
       const [firstWord = '', ...otherWords] = foldText(query).split(/\s+/).filter(Boolean);
       const codePrefix = `\n${query.trim().toLowerCase()}`;
-      // Testing the first word inline spares most entries a callback, which is slow without a JIT compiler.
+      const isCodeQuery = allCodes.includes(codePrefix);
       const hasOtherWords = (name) => otherWords.length === 0 || otherWords.every((word) => name.includes(word));
-      return entries
-        .filter(({ name, codes }) => (name.includes(firstWord) && hasOtherWords(name)) || codes.includes(codePrefix))
-        .map((entry) => entry.product);
+      const matches = [];
+      // Without a JIT compiler, a callback for each entry would cost as much as the comparison.
+      for (const { product, name, codes } of entries) {
+        if ((isCodeQuery && codes.includes(codePrefix)) || (name.includes(firstWord) && hasOtherWords(name))) {
+          matches.push(product);
+        }
+      }
+      return matches;
     },
   };
 }

@@ -40,3 +40,11 @@ test('a renamed product moves to its new position', () => {
 
   expect(index.search('')).toEqual([coffee, redApples]);
 });
+
+test('an added product is found by its code', () => {
+  const index = createSearchIndex([apples]);
+
+  index.update([{ next: coffee }]);
+
+  expect(index.search('cf-2')).toEqual([coffee]);
+});
