@@ -106,36 +106,36 @@ test("a cashier on the owner's phone gets nothing that was cached for the owner"
 
 test("a deactivated cashier's queued sale arrives under their name with a colleague", async ({ phone, shop }) => {
   await addHighlighter(shop);
-  const anna = await shop.addCashier('4821', 'Anna');
-  await shop.addCashier('9053', 'Ben');
+  const earlyCashier = await shop.addCashier('4821', 'Early cashier');
+  await shop.addCashier('9053', 'Late cashier');
   await signInAsCashier(phone, shop.store.code, '4821');
   await waitForCatalog(phone);
   await phone.setOffline(true);
   await sellTwoForCash(phone);
-  await shop.request('PATCH', `/memberships/${anna.id}`, { active: false });
+  await shop.request('PATCH', `/memberships/${earlyCashier.id}`, { active: false });
 
   await phone.setOffline(false);
   await phone.tap('Cashier sign-in');
   expect(await listSellerNames(shop)).toEqual([]);
   await submitPin(phone, '9053');
 
-  await expect.poll(() => listSellerNames(shop)).toEqual(['Anna']);
+  await expect.poll(() => listSellerNames(shop)).toEqual(['Early cashier']);
 });
 
-test.describe('after an offline switch to Anna and a restart', () => {
-  let anna;
+test.describe('after an offline switch to the early cashier and a restart', () => {
+  let earlyCashier;
 
   test.beforeEach(async ({ phone, shop }) => {
     await addHighlighter(shop);
-    anna = await shop.addCashier('4821', 'Anna');
-    await shop.addCashier('9053', 'Ben');
+    earlyCashier = await shop.addCashier('4821', 'Early cashier');
+    await shop.addCashier('9053', 'Late cashier');
     await signInAsCashier(phone, shop.store.code, '4821');
     await waitForCatalog(phone);
     await changeCashier(phone, '9053');
-    await phone.expectText('Main Street · Ben');
+    await phone.expectText('Main Street · Late cashier');
     await phone.setOffline(true);
     await changeCashier(phone, '4821');
-    await phone.expectText('Main Street · Anna');
+    await phone.expectText('Main Street · Early cashier');
     await phone.restart();
   });
 
@@ -146,11 +146,11 @@ test.describe('after an offline switch to Anna and a restart', () => {
     await accountResponse;
   }
 
-  test('a sale belongs to Anna', async ({ phone, shop }) => {
+  test('a sale belongs to the early cashier', async ({ phone, shop }) => {
     await sellTwoForCash(phone);
     await phone.setOffline(false);
 
-    await expect.poll(() => listSellerNames(shop)).toEqual(['Anna']);
+    await expect.poll(() => listSellerNames(shop)).toEqual(['Early cashier']);
   });
 
   test('a sale in progress is finished before the PIN is required', async ({ phone }) => {
@@ -173,8 +173,8 @@ test.describe('after an offline switch to Anna and a restart', () => {
     await expect(phone.getControl('Pay €5.00')).toBeVisible();
   });
 
-  test('a deactivated Anna cannot continue once online', async ({ phone, shop }) => {
-    await shop.request('PATCH', `/memberships/${anna.id}`, { active: false });
+  test('a deactivated early cashier cannot continue once online', async ({ phone, shop }) => {
+    await shop.request('PATCH', `/memberships/${earlyCashier.id}`, { active: false });
     await phone.setOffline(false);
 
     await submitPin(phone, '4821');

@@ -22,7 +22,7 @@ test('a new cashier signs in with the suggested PIN', async ({ phone, openPhone,
   await openAsOwner(phone, shop, 'Team');
   await phone.tap('Add person');
   await phone.tap(/^Cashier/);
-  await phone.fill('Name', 'Anna');
+  await phone.fill('Name', 'Early cashier');
   const pin = await phone.getControl('PIN', 'textbox').inputValue();
 
   await phone.tap('Add cashier');
@@ -37,7 +37,7 @@ test('an invited stock clerk accepts and works in the store', async ({ phone, op
   await openAsOwner(phone, shop, 'Team');
   await phone.tap('Add person');
   await phone.tap(/^Stock clerk/);
-  await phone.fill('Name', 'Sam');
+  await phone.fill('Name', 'Night clerk');
   await phone.fill('Phone number', clerkNumber);
   await phone.tap('Send invitation');
   await phone.expectText('Invited');
@@ -58,17 +58,17 @@ test('a declined invitation leaves the person in the sample store', async ({ pho
 
   await phone.expectNoText('Test Market invites you');
   await phone.expectText('Sample');
-  expect((await findMember(shop, 'Maria')).status).toBe('declined');
+  expect((await findMember(shop, 'Deputy')).status).toBe('declined');
 });
 
 test('a withdrawn invitation can be sent again', async ({ phone, shop }) => {
   await inviteMember(shop);
   await openAsOwner(phone, shop, 'Team');
-  await phone.tap(/^Maria/);
+  await phone.tap(/^Deputy/);
   await phone.tap('Withdraw invitation');
   await phone.tap('Withdraw invitation');
 
-  await phone.tap(/^Maria.*Inactive/);
+  await phone.tap(/^Deputy.*Inactive/);
   await phone.tap('Invite again');
 
   await phone.expectText('Invited');
@@ -78,7 +78,7 @@ test("the owner changes a member's role and stores", async ({ phone, server, sho
   const harbour = await shop.request('PUT', `/stores/${randomUUID()}`, { name: 'Harbour', city: '', timeZone: 'UTC' });
   await addMember(server, shop);
   await openAsOwner(phone, shop, 'Team');
-  await phone.tap(/^Maria/);
+  await phone.tap(/^Deputy/);
 
   await phone.tap('Stock clerk', 'radio');
   await phone.tap('Harbour', 'switch');
@@ -86,21 +86,21 @@ test("the owner changes a member's role and stores", async ({ phone, server, sho
   await phone.tap('Save');
 
   await phone.expectText('Stock clerk · Harbour');
-  expect(await findMember(shop, 'Maria')).toMatchObject({ role: 'stock_clerk', storeIds: [harbour.id] });
+  expect(await findMember(shop, 'Deputy')).toMatchObject({ role: 'stock_clerk', storeIds: [harbour.id] });
 });
 
 test('a deactivated cashier is reactivated with a PIN', async ({ phone, openPhone, shop }) => {
-  await shop.addCashier('4821', 'Anna');
+  await shop.addCashier('4821', 'Early cashier');
   await openAsOwner(phone, shop, 'Team');
-  await phone.tap(/^Anna/);
+  await phone.tap(/^Early cashier/);
   await phone.tap('Deactivate');
   await phone.tap('Deactivate');
 
-  await phone.tap(/^Anna.*Inactive/);
+  await phone.tap(/^Early cashier.*Inactive/);
   await phone.fill('PIN', '7712');
   await phone.tap('Reactivate');
 
-  await phone.expectText('Anna can sign in again');
+  await phone.expectText('Early cashier can sign in again');
   await signInAsCashier(await openPhone(), shop.store.code, '7712');
 });
 
@@ -182,7 +182,7 @@ test('a deleted account leaves no name or number on the phone', async ({ phone, 
   await confirmDeletion(phone);
 
   await phone.expectText('Your account was deleted');
-  expect(await readStoredText(phone)).not.toMatch(new RegExp(`Maria|\\${member.phone}`));
+  expect(await readStoredText(phone)).not.toMatch(new RegExp(`Deputy|\\${member.phone}`));
 });
 
 test('an owner deletes the business with the account, and the number signs up again', async ({ phone, shop }) => {
@@ -201,9 +201,9 @@ test('an owner transfers the business before deleting the account', async ({ pho
   await openAsOwner(phone, shop, 'Settings');
   await phone.tap('Delete account');
   await phone.tap(/^Transfer ownership/);
-  await phone.tap(/^Maria/);
+  await phone.tap(/^Deputy/);
   await phone.tap('Transfer ownership');
-  await phone.expectText('Maria is now the owner');
+  await phone.expectText('Deputy is now the owner');
   await phone.expectText(/you leave every team/);
 
   await confirmDeletion(phone);

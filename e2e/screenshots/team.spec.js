@@ -5,7 +5,7 @@ const { test } = require('../support/fixtures');
 const { createShop } = require('../support/shop');
 const { addMember, inviteMember } = require('../support/team');
 
-const LONG_NAME = 'Alexandria Wilhelmina Featherstonehaugh-Montgomery of the Northern Harbour Market';
+const LONG_NAME = 'Wholesale and International Delicatessen Department of the Northern Harbour Market';
 
 const addStore = (shop, name) =>
   shop.request('PUT', `/stores/${randomUUID()}`, { name, city: 'Hamburg', timeZone: 'UTC', shiftsEnabled: true });
@@ -28,14 +28,14 @@ test('cashier sign-in', async ({ phone, shop }) => {
 });
 
 test('PIN confirmation after an outage', async ({ phone, shop }) => {
-  await shop.addCashier('4821', 'Anna Roth');
-  await shop.addCashier('9053', 'Ben Okafor');
+  await shop.addCashier('4821', 'Early cashier');
+  await shop.addCashier('9053', 'Late cashier');
   await signInAsCashier(phone, shop.store.code, '4821');
   await changeCashier(phone, '9053');
-  await phone.expectText('Main Street · Ben Okafor');
+  await phone.expectText('Main Street · Late cashier');
   await phone.setOffline(true);
   await changeCashier(phone, '4821');
-  await phone.expectText('Main Street · Anna Roth');
+  await phone.expectText('Main Street · Early cashier');
   await phone.restart();
   await phone.setOffline(false);
   await phone.expectText('Enter your PIN');
@@ -47,11 +47,11 @@ test('team', async ({ phone, server, shop }) => {
   await phone.openFromMore('Team');
   await phone.saveScreenshot('team-list-empty');
   await addStore(shop, 'Harbour');
-  await addMember(server, shop, { displayName: 'Maria Keller' });
+  await addMember(server, shop, { displayName: 'Deputy manager' });
   await inviteMember(shop, { role: 'stock_clerk', displayName: LONG_NAME });
-  await shop.addCashier('4821', 'Anna Roth');
-  const ben = await shop.addCashier('9053', 'Ben Okafor');
-  await shop.request('PATCH', `/memberships/${ben.id}`, { active: false });
+  await shop.addCashier('4821', 'Early cashier');
+  const lateCashier = await shop.addCashier('9053', 'Late cashier');
+  await shop.request('PATCH', `/memberships/${lateCashier.id}`, { active: false });
   await phone.expectText('Inactive');
   await phone.saveScreenshot('team-list');
   await phone.tap('Add person');
@@ -64,11 +64,11 @@ test('team', async ({ phone, server, shop }) => {
   await phone.tap('Send invitation');
   await phone.saveScreenshot('team-member-invite');
   await phone.tap('Back');
-  await phone.tap(/^Ben/);
+  await phone.tap(/^Late cashier/);
   await phone.expectNoText('Check the marked fields');
   await phone.saveScreenshot('team-member-inactive');
   await phone.tap('Back');
-  await phone.tap(/^Maria/);
+  await phone.tap(/^Deputy/);
   await phone.saveScreenshot('team-member-manager');
   await phone.tap('Transfer ownership');
   await phone.saveScreenshot('team-member-transfer');

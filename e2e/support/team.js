@@ -1,7 +1,7 @@
 const { createPhoneNumber, signInByApi } = require('./shop');
 
 /** Invites phoneNumber to the shop's first store, and returns the membership. */
-function inviteMember(shop, { role = 'manager', displayName = 'Maria', phoneNumber = createPhoneNumber() } = {}) {
+function inviteMember(shop, { role = 'manager', displayName = 'Deputy', phoneNumber = createPhoneNumber() } = {}) {
   return shop.request('POST', '/memberships', { role, displayName, storeIds: [shop.store.id], phone: phoneNumber });
 }
 

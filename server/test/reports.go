@@ -50,11 +50,11 @@ func (s *Shop) ReverseDelivery(posted schema.Receipt) {
 	Decode[schema.Receipt](s.SendReceiptReversal(posted.ID, uuid.New()))
 }
 
-// HandOverPaidElsewhere places an order of line for the customer "Ada", and hands it over without a sale.
+// HandOverPaidElsewhere places an order of line for the customer "Hotel Aster", and hands it over without a sale.
 func (s *Shop) HandOverPaidElsewhere(line schema.SaleLineInput) {
 	s.Server.t.Helper()
 	order := Decode[schema.Order](s.Owner.Post("/orders", schema.OrderInput{
-		ID: uuid.New(), StoreID: s.StoreID, CustomerName: "Ada",
+		ID: uuid.New(), StoreID: s.StoreID, CustomerName: "Hotel Aster",
 		Lines: []schema.OrderLineInput{{ProductID: *line.ProductID, Qty: line.Qty, Price: line.Price}},
 	}))
 	for _, status := range []schema.OrderStatus{schema.OrderStatusConfirmed, schema.OrderStatusHandedOver} {

@@ -47,7 +47,7 @@ func (s *Shop) SignInCashier(pin string) *Client {
 
 // BuildInvitation returns a valid input that invites phone as a manager of the shop's first store.
 func (s *Shop) BuildInvitation(phone string) schema.MembershipInput {
-	return schema.MembershipInput{Role: schema.RoleManager, DisplayName: "Mara Lindqvist", StoreIDs: []uuid.UUID{s.StoreID}, Phone: phone}
+	return schema.MembershipInput{Role: schema.RoleManager, DisplayName: "Deputy manager", StoreIDs: []uuid.UUID{s.StoreID}, Phone: phone}
 }
 
 // Invite posts BuildInvitation as the owner.

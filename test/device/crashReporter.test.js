@@ -33,7 +33,7 @@ test.each([
   ['a phone number', '+12025550101'],
   ['a formatted phone number', '+1 (202) 555-0101'],
   ['a token', 'eyJhbGciOiJIUzI1NiJ9.eyJzdWIiOiJhIn0.c2ln-_'],
-  ['a request body', '{"customerName":\n"Ana"}'],
+  ['a request body', '{"customerName":\n"Hotel Aster"}'],
 ])('%s is removed from the message and the stack', (_kind, secret) => {
   const report = getReport(new Error(`Cannot dial ${secret}`));
 

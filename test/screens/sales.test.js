@@ -23,14 +23,19 @@ const SALE = {
   ],
 };
 
-const toListItem = (sale) => ({ ...sale, cashierName: 'Ana', lineCount: sale.lines.length, refundedTotal: 0 });
+const toListItem = (sale) => ({
+  ...sale,
+  cashierName: 'Early cashier',
+  lineCount: sale.lines.length,
+  refundedTotal: 0,
+});
 
 const buildRefund = (input) => ({
   ...input,
   saleId: SALE.id,
   lines: [{ lineNumber: 1, name: 'Teapot', qty: 1, total: 1500 }],
   total: 1500,
-  memberName: 'Ana',
+  memberName: 'Early cashier',
   createdAt: '2026-03-11T10:00:00Z',
 });
 
@@ -40,7 +45,7 @@ function startApp({ role = 'owner', sales = [SALE], routes } = {}) {
     routes: {
       'GET /sales': () => ({ items: sales.map(toListItem) }),
       'GET /sale-lookup': () => ({ items: sales.map(toListItem) }),
-      'GET /sales/:id': () => ({ sale: sales[0], cashierName: 'Ana', refunds: [] }),
+      'GET /sales/:id': () => ({ sale: sales[0], cashierName: 'Early cashier', refunds: [] }),
       'POST /sales/:id/refunds': ({ body }) => buildRefund(body),
       ...routes,
     },
@@ -185,7 +190,7 @@ describe('a refund', () => {
     const refunds = [];
     await chooseTeapotRefund({
       routes: {
-        'GET /sales/:id': () => ({ sale: SALE, cashierName: 'Ana', refunds: [...refunds] }),
+        'GET /sales/:id': () => ({ sale: SALE, cashierName: 'Early cashier', refunds: [...refunds] }),
         'POST /sales/:id/refunds': ({ body }) => {
           refunds.push(buildRefund(body));
           throw new Error('Network Error');

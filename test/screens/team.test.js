@@ -9,14 +9,14 @@ const OWNER = buildAccount('owner', {
   stores: [{ ...STORE, code: 'K7M4QX' }, HARBOUR],
   memberships: [{ id: 'membership-owner', organizationName: 'Test Market', role: 'owner' }],
 });
-const ANNA = { ...buildAccount('cashier').membership, displayName: 'Anna' };
+const CASHIER = { ...buildAccount('cashier').membership, displayName: 'Early cashier' };
 
 async function openFromMore(destination, routes, me = OWNER) {
   const app = await renderApp({
     me,
     routes: {
-      'GET /memberships': () => ({ items: [me.membership, ANNA] }),
-      'PATCH /memberships/:id': () => ANNA,
+      'GET /memberships': () => ({ items: [me.membership, CASHIER] }),
+      'PATCH /memberships/:id': () => CASHIER,
       ...routes,
     },
   });
@@ -27,19 +27,19 @@ async function openFromMore(destination, routes, me = OWNER) {
 
 test('renaming a cashier sends no PIN, which would sign them out', async () => {
   const { server } = await openFromMore('Team');
-  await press(/Anna/);
+  await press(/Early cashier/);
 
-  await type('Name', 'Anna Roth');
+  await type('Name', 'Early cashier');
   await press('Save');
 
   expect(server.listBodies('PATCH /memberships/:id')).toEqual([
-    { role: 'cashier', displayName: 'Anna Roth', storeIds: [STORE.id], active: true },
+    { role: 'cashier', displayName: 'Early cashier', storeIds: [STORE.id], active: true },
   ]);
 });
 
 test('moving a cashier asks for a PIN', async () => {
   await openFromMore('Team');
-  await press(/Anna/);
+  await press(/Early cashier/);
 
   await press('Store: Main Street');
   await press(/Harbour/, 'radio');
@@ -50,7 +50,7 @@ test('moving a cashier asks for a PIN', async () => {
 
 test('a PIN in use is explained beside the field', async () => {
   await openFromMore('Team', { 'PATCH /memberships/:id': () => refuse(409, 'duplicate_pin') });
-  await press(/Anna/);
+  await press(/Early cashier/);
 
   await type('New PIN', '1234');
   await press('Save');
@@ -95,7 +95,7 @@ test('the currency is fixed after the first sale', async () => {
 
 test('the owner sees when a phone last synced', async () => {
   const syncedAt = new Date(Date.now() - 3 * 60 * 60 * 1000).toISOString();
-  const status = { id: 'device-1', name: 'Pixel', storeId: STORE.id, memberName: 'Anna', syncedAt };
+  const status = { id: 'device-1', name: 'Pixel', storeId: STORE.id, memberName: 'Early cashier', syncedAt };
 
   await openFromMore('Phones', { 'GET /devices': () => ({ items: [{ ...status, pendingCount: 0, failedCount: 0 }] }) });
 

@@ -37,7 +37,7 @@ func findTablesContaining(t *testing.T, server *test.Server, text string) []stri
 }
 
 func TestNoPhoneOrNameRemainsInAnyTable(t *testing.T) {
-	const phone, name = "+12025550199", "Mara Lindqvist"
+	const phone, name = "+12025550199", "Deputy manager"
 	shop := test.NewShop(t)
 	server, person := shop.Server, shop.Server.SignIn(phone)
 	person.RespondToInvitation(shop.Invite(phone).ID, true).RequireStatus(http.StatusOK)

@@ -101,6 +101,6 @@ func TestOrderShowsThatItWasPaidElsewhere(t *testing.T) {
 	shop, line := newShopWithLine(t)
 	shop.HandOverPaidElsewhere(line)
 
-	require.Equal(t, [][]any{{now, "Main Street", 1.0, "Ada", nil, "no", "handed over", now, "Test user", "paid elsewhere", nil, 2.5}},
+	require.Equal(t, [][]any{{now, "Main Street", 1.0, "Hotel Aster", nil, "no", "handed over", now, "Test user", "paid elsewhere", nil, 2.5}},
 		getSheet(t, shop, "orders", "Orders").Rows)
 }

@@ -24,7 +24,7 @@ func newOrderShop(t *testing.T) orderShop {
 // buildOrder returns a pickup order of two pieces.
 func (s orderShop) buildOrder() schema.OrderInput {
 	return schema.OrderInput{
-		ID: uuid.New(), StoreID: s.StoreID, CustomerName: "Ada Weber", IsPickup: true,
+		ID: uuid.New(), StoreID: s.StoreID, CustomerName: "Hotel Aster", IsPickup: true,
 		Lines: []schema.OrderLineInput{{ProductID: s.chocolate.ID, Qty: 2 * money.One, Price: 250}},
 	}
 }

@@ -49,10 +49,10 @@ func TestSearchMatchesNumberNameOrPhone(t *testing.T) {
 	shop := newOrderShop(t)
 	shop.placeOrder(shop.buildOrder())
 	input := shop.buildOrder()
-	input.CustomerName, input.CustomerPhone = "Ben Ito", "+1 (202) 555-0147"
+	input.CustomerName, input.CustomerPhone = "Canal Bistro", "+1 (202) 555-0147"
 	shop.placeOrder(input)
 
-	for search, expectedNumbers := range map[string][]int{"1": {1}, "#2": {2}, "WEBER": {1}, "202 5550": {2}, "%": {}, "99999999999": {}} {
+	for search, expectedNumbers := range map[string][]int{"1": {1}, "#2": {2}, "ASTER": {1}, "202 5550": {2}, "%": {}, "99999999999": {}} {
 		require.Equal(t, expectedNumbers, listNumbers(shop.Owner.Get("/orders?search="+url.QueryEscape(search))), search)
 	}
 }

@@ -13,7 +13,7 @@ import (
 )
 
 func (s orderShop) buildUpdate(qty money.Decimal) schema.OrderUpdate {
-	return schema.OrderUpdate{CustomerName: "Ben Ito", Lines: []schema.OrderLineInput{{ProductID: s.chocolate.ID, Qty: qty, Price: 250}}}
+	return schema.OrderUpdate{CustomerName: "Canal Bistro", Lines: []schema.OrderLineInput{{ProductID: s.chocolate.ID, Qty: qty, Price: 250}}}
 }
 
 func TestOrderTakesTaxFromProductAndOrganization(t *testing.T) {
@@ -86,7 +86,7 @@ func TestEditReplacesCustomerAndLines(t *testing.T) {
 	shop.Owner.Put(getPath(confirmed), shop.buildUpdate(3*money.One)).RequireStatus(http.StatusOK)
 
 	edited := test.Decode[schema.Order](shop.Owner.Get(getPath(confirmed)))
-	require.Equal(t, "Ben Ito", edited.CustomerName)
+	require.Equal(t, "Canal Bistro", edited.CustomerName)
 	require.False(t, edited.IsPickup)
 	require.Len(t, edited.Lines, 1)
 	require.Equal(t, int64(750), edited.Total)

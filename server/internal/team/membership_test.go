@@ -43,7 +43,7 @@ func TestInvalidMembershipIsRefused(t *testing.T) {
 		"pin_not_allowed":    {Role: schema.RoleManager, StoreIDs: oneStore, Phone: phone, PIN: new("1234")},
 		"invalid_phone":      {Role: schema.RoleManager, StoreIDs: oneStore},
 	} {
-		input.DisplayName = "Mara"
+		input.DisplayName = "Deputy"
 		shop.Owner.Post("/memberships", input).RequireError(http.StatusUnprocessableEntity, expectedCode)
 	}
 	require.Len(t, listMemberships(shop), 1)

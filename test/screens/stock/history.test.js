@@ -7,7 +7,15 @@ import { milk, renderStockApp } from '../../support/stock';
 
 function buildMovement(overrides) {
   const occurredAt = '2026-03-02T09:30:00Z';
-  return { id: 1, qtyDelta: 12, balance: 16, documentId: 'document-1', memberName: 'Ana', occurredAt, ...overrides };
+  return {
+    id: 1,
+    qtyDelta: 12,
+    balance: 16,
+    documentId: 'document-1',
+    memberName: 'Early cashier',
+    occurredAt,
+    ...overrides,
+  };
 }
 
 async function openHistory({ movements = [], routes, ...options } = {}) {
@@ -26,7 +34,7 @@ describe('history', () => {
     await openHistory({ movements: [buildMovement({ kind: 'receipt', documentNumber: '42' })] });
 
     expect(await screen.findByRole('button', { name: /Receipt #42/ })).toHaveTextContent(
-      /2 Mar, 10:30.*Ana.*\+12.*16 left/,
+      /2 Mar, 10:30.*Early cashier.*\+12.*16 left/,
     );
   });
 
