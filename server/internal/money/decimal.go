@@ -5,6 +5,7 @@ import (
 	"database/sql/driver"
 	"fmt"
 	"math"
+	"strconv"
 
 	"github.com/shopspring/decimal"
 )
@@ -50,6 +51,10 @@ func (d Decimal) IsWhole() bool {
 }
 
 func (d Decimal) String() string {
+	// Most quantities are whole, and the general conversion allocates big integers.
+	if d.IsWhole() {
+		return strconv.FormatInt(int64(d/One), 10)
+	}
 	return decimal.New(int64(d), -fractionDigits).String()
 }
 

@@ -71,10 +71,8 @@ func (p Product) toSchema(includesCost bool) schema.Product {
 // LoadProducts returns the organization's products with the given ids, deleted ones included.
 // Error code: unknown_product.
 func LoadProducts(db *gorm.DB, organizationID uuid.UUID, ids []uuid.UUID) (map[uuid.UUID]Product, error) {
-	var rows []Product
 	// The subquery hides the array's length, for which PostgreSQL would otherwise plan each call anew.
-	err := db.Raw("SELECT * FROM products WHERE organization_id = ? AND id = ANY ((SELECT ?::uuid[])::uuid[])",
-		organizationID, database.Array(ids)).Find(&rows).Error
+	rows, err := queryProducts(db, "WHERE organization_id = ? AND id = ANY ((SELECT ?::uuid[])::uuid[])", organizationID, database.Array(ids))
 	if err != nil {
 		return nil, err
 	}

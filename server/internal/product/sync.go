@@ -20,9 +20,8 @@ func (s *Service) ListChanges(ctx context.Context, principal access.Principal, c
 	}
 
 	// Deletions come from the same statement: a second one could skip a row committed in between.
-	var rows []Product
-	err = db.Where("organization_id = ? AND (version, id) > (?, ?)", principal.OrganizationID, position.Version, position.ID).
-		Order("version, id").Limit(database.SyncPageSize).Find(&rows).Error
+	rows, err := queryProducts(db, "WHERE organization_id = ? AND (version, id) > (?, ?) ORDER BY version, id LIMIT ?",
+		principal.OrganizationID, position.Version, position.ID, database.SyncPageSize)
 	if err != nil {
 		return schema.ProductPage{}, err
 	}

@@ -1,0 +1,41 @@
+package product
+
+import (
+	"encoding/json"
+	"errors"
+
+	"gorm.io/gorm"
+)
+
+const selectProducts = `
+	SELECT organization_id, id, name, sku, barcodes, sale_price, purchase_price, unit, min_stock, active,
+		category, tax_rate, tracks_stock, asks_price, photo_id, deleted, version, updated_at
+	FROM products `
+
+// queryProducts returns the rows that clauses select. It serves every sale and the catalog
+// download, where GORM's reflection would take a large share of the time.
+func queryProducts(db *gorm.DB, clauses string, args ...any) (products []Product, err error) {
+	rows, err := db.Raw(selectProducts+clauses, args...).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer func() { err = errors.Join(err, rows.Close()) }()
+
+	var row Product
+	var barcodes []byte
+	destinations := []any{
+		&row.OrganizationID, &row.ID, &row.Name, &row.SKU, &barcodes, &row.SalePrice, &row.PurchasePrice, &row.Unit, &row.MinStock, &row.Active,
+		&row.Category, &row.TaxRate, &row.TracksStock, &row.AsksPrice, &row.PhotoID, &row.Deleted, &row.Version, &row.UpdatedAt,
+	}
+	for rows.Next() {
+		row = Product{}
+		if err := rows.Scan(destinations...); err != nil {
+			return nil, err
+		}
+		if err := json.Unmarshal(barcodes, &row.Barcodes); err != nil {
+			return nil, err
+		}
+		products = append(products, row)
+	}
+	return products, rows.Err()
+}
