@@ -17,7 +17,7 @@ export function OpenDraftsCard() {
       {...DESTINATIONS.Receipts}
       title={t('home.openDrafts')}
       count={drafts?.length}
-      onPress={() => navigation.navigate('Receipts')}
+      onPress={() => navigation.navigate('Receipts', { filter: 'draft' })}
     />
   );
 }

@@ -17,11 +17,12 @@ import { DocumentList } from '../drafts/DocumentList';
 
 const FILTERS = ['all', 'draft', 'posted'];
 
-export function ReceiptsScreen({ navigation }) {
+/** Lists receipts, starting with the optional `filter` param. */
+export function ReceiptsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
   const { storeFilter } = useSelectedStore();
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   const query = useDraftList('receipt', { storeId: storeFilter, status: filter === 'all' ? undefined : filter });
   const openNewReceipt = () => navigation.navigate('NewReceipt');
 

@@ -54,6 +54,14 @@ test('a stock clerk sees the number of open drafts', async () => {
   await waitFor(() => expect(screen.getByRole('button', { name: /Open drafts/ })).toHaveTextContent(/2$/));
 });
 
+test('the open drafts card opens the list of drafts', async () => {
+  await renderApp({ me: buildAccount('stock_clerk'), routes: { 'GET /receipts': () => ({ items: [] }) } });
+
+  await press(/Open drafts/);
+
+  expect(await screen.findByRole('radio', { name: 'Drafts' })).toBeChecked();
+});
+
 test('the first steps end with the first sale', async () => {
   const app = await renderApp({ me: NEW_OWNER });
   await screen.findByText('Add your first product');
