@@ -19,7 +19,7 @@ export function TopProductRow({ topProduct: { productId, name, qty, unit, revenu
       subtitle={t('home.sold', { quantity: formatQuantity(qty, unit) })}
       value={formatMoney(revenue)}
       trailing={null}
-      onPress={() => navigation.navigate('ProductReport', { productId })}
+      onPress={() => navigation.navigate('ProductReport', { productId, preset: 'today' })}
     />
   );
 }

@@ -255,6 +255,16 @@ describe('the product report', () => {
     });
   });
 
+  test("covers today when it is opened from Home's top products", async () => {
+    const { server } = await renderApp({
+      routes: { ...routes, 'GET /dashboard': () => buildDashboard({ topProducts: [CHEESE] }) },
+    });
+
+    await press(/Cheese/);
+
+    expect(await waitForParams(server, 'GET /analytics/products/cheese')).toMatchObject({ from: getToday() });
+  });
+
   test('needs a connection', async () => {
     const { server } = await openAnalytics({}, { routes });
     server.isReachable = false;
