@@ -6,7 +6,9 @@ export function addManyForms(texts) {
   const result = {};
   for (const [key, value] of Object.entries(texts)) {
     result[key] = typeof value === 'string' ? value : addManyForms(value);
-    if (key.endsWith('_other')) result[key.replace(/_other$/, '_many')] = value;
+    if (key.endsWith('_other')) {
+      result[key.replace(/_other$/, '_many')] = value;
+    }
   }
   return result;
 }
