@@ -176,10 +176,7 @@ func (s *Service) applyRows(db *gorm.DB, parsed parsedImport) (*plan, []stock.Mo
 	}
 
 	if len(products)+len(movements) >= analyzeRowCount {
-		// The import has committed, so a failure here must not fail the request.
-		if err := db.Exec("ANALYZE (SKIP_LOCKED) products, product_barcodes, stock_levels, stock_movements").Error; err != nil {
-			slog.Warn("ANALYZE after an import failed", "error", err)
-		}
+		go s.refreshStatistics()
 	}
 	if len(products) > 0 {
 		s.events.Publish(event.Event{Topic: event.TopicCatalog, OrganizationID: document.OrganizationID})
@@ -188,4 +185,11 @@ func (s *Service) applyRows(db *gorm.DB, parsed parsedImport) (*plan, []stock.Mo
 		s.events.Publish(event.Event{Topic: event.TopicStock, OrganizationID: document.OrganizationID, StoreID: document.StoreID})
 	}
 	return importPlan, movements, nil
+}
+
+// refreshStatistics runs after the import has committed, so the response neither waits for it nor fails with it.
+func (s *Service) refreshStatistics() {
+	if err := s.db.Exec("ANALYZE (SKIP_LOCKED) products, product_barcodes, stock_levels, stock_movements").Error; err != nil {
+		slog.Warn("ANALYZE after an import failed", "error", err)
+	}
 }
