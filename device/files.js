@@ -38,5 +38,12 @@ export const files = {
   writeBytes: async (name, bytes) => write(name, bytes),
   writeText: async (name, text) => write(name, text),
   appendText: async (name, text) => write(name, text, { append: true }),
-  remove: async (name) => getFile(name).delete(),
+
+  /** Does nothing when the file does not exist. */
+  async remove(name) {
+    const file = getFile(name);
+    if (file.exists) {
+      file.delete();
+    }
+  },
 };

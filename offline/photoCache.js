@@ -81,9 +81,7 @@ export function createPhotoCache({ api, files, filePrefix, listProducts }) {
         .filter(({ previous, next }) => previous?.photoId && previous.photoId !== next?.photoId)
         .map(({ previous }) => getFileName(previous.photoId));
       for (const fileName of fileNames) {
-        if (await files.getUri(fileName)) {
-          await files.remove(fileName);
-        }
+        await files.remove(fileName);
       }
     },
 

@@ -18,7 +18,22 @@ async function findFile(name) {
   return (await (await openDirectory()).getFileHandle(name)).getFile();
 }
 
-// The phone's file operations never overlap. Here, a file with an open write cannot be removed.
+async function readText(name) {
+  return (await findFile(name))?.text() ?? null;
+}
+
+async function getUri(name) {
+  const file = await findFile(name);
+  return file && URL.createObjectURL(file);
+}
+
+async function remove(name) {
+  if (await findFile(name)) {
+    await (await openDirectory()).removeEntry(name);
+  }
+}
+
+// The phone's file operations never overlap. Here each takes several steps, between which another could remove its file.
 let lastOperation = Promise.resolve();
 
 function runExclusively(operation) {
@@ -28,15 +43,10 @@ function runExclusively(operation) {
 
 export const files = {
   listNames: () => runExclusively(listNames),
-  readText: async (name) => (await findFile(name))?.text() ?? null,
-
-  async getUri(name) {
-    const file = await findFile(name);
-    return file && URL.createObjectURL(file);
-  },
-
+  readText: (name) => runExclusively(() => readText(name)),
+  getUri: (name) => runExclusively(() => getUri(name)),
   writeBytes: (name, bytes) => runExclusively(() => write(name, bytes, false)),
   writeText: (name, text) => runExclusively(() => write(name, text, false)),
   appendText: (name, text) => runExclusively(() => write(name, text, true)),
-  remove: (name) => runExclusively(async () => (await openDirectory()).removeEntry(name)),
+  remove: (name) => runExclusively(() => remove(name)),
 };

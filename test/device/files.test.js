@@ -33,3 +33,11 @@ test('a removed file is no longer listed', async () => {
 
   expect(await files.listNames()).toEqual(['stock.jsonl']);
 });
+
+test('a file can be removed twice', async () => {
+  await files.writeText('photo.jpg', 'bytes');
+
+  await Promise.all([files.remove('photo.jpg'), files.remove('photo.jpg')]);
+
+  expect(await files.listNames()).toEqual([]);
+});
