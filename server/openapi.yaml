@@ -1360,6 +1360,7 @@ components:
           type: boolean
           description: The cashier types the price at checkout.
           x-go-type-skip-optional-pointer: true
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     Product:
       type: object
       required: [ id, name, sku, barcodes, salePrice, unit, minStock, active, tracksStock, updatedAt ]
@@ -1414,6 +1415,7 @@ components:
         taxRate: { $ref: '#/components/schemas/TaxRate' }
         usesDefaultTaxRate: { type: boolean, x-go-type-skip-optional-pointer: true }
         active: { type: boolean }
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     ProductSelection:
       type: object
       required: [ productIds ]
@@ -1878,8 +1880,8 @@ components:
       minimum: 0
       maximum: 4
       description: >-
-        The exponent of the request's amounts. When the currency was corrected after a phone queued
-        the request, the amounts are stored converted. Defaults to the organization's exponent.
+        The exponent of the request's amounts. When the currency was corrected after they were
+        entered, the amounts are stored converted. Defaults to the organization's exponent.
     SaleLineInput:
       type: object
       required: [ qty, price ]
@@ -2182,6 +2184,7 @@ components:
           items: { $ref: '#/components/schemas/OrderLineInput' }
           minItems: 1
           maxItems: 5000
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     OrderUpdate:
       type: object
       required: [ customerName, isPickup, lines ]
@@ -2194,6 +2197,7 @@ components:
           items: { $ref: '#/components/schemas/OrderLineInput' }
           minItems: 1
           maxItems: 5000
+        currencyExponent: { $ref: '#/components/schemas/SentCurrencyExponent' }
     OrderLine:
       type: object
       required: [ productId, name, unit, qty, price, taxRate, total ]

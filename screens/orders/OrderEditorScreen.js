@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { orderSchema, toFormValues, toOrderContent } from './orderForm';
+import { convertFormValues, orderSchema, toFormValues, toOrderContent } from './orderForm';
 import { OrderLinesField } from './OrderLinesField';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -26,7 +26,8 @@ import { useToast } from '../../hooks/useToast';
 export function OrderEditorScreen({ navigation, route }) {
   const { order } = route.params ?? {};
   const { t } = useTranslation();
-  const { stores } = useAccount();
+  const { organization, stores } = useAccount();
+  const { currencyExponent } = organization;
   const { store } = useSelectedStore();
   const { formatMoney } = useFormat();
   const { createOrder, updateOrder } = useOrderActions();
@@ -34,7 +35,7 @@ export function OrderEditorScreen({ navigation, route }) {
   const isOnline = useIsOnline();
   // Made once, so that saving again after a lost response does not place a second order.
   const [newOrderId] = useState(randomUUID);
-  const [initialValues] = useState(() => toFormValues(order, store.id));
+  const [initialValues] = useState(() => toFormValues(order, store.id, currencyExponent));
 
   async function placeOrder(values) {
     const { id, number } = await createOrder({ id: newOrderId, storeId: values.storeId, ...toOrderContent(values) });
@@ -50,13 +51,15 @@ export function OrderEditorScreen({ navigation, route }) {
     navigation.goBack();
   }
 
+  const submitOrder = order ? saveOrder : placeOrder;
   const form = useForm({
     initialValues,
     validationSchema: orderSchema,
-    onSubmit: order ? saveOrder : placeOrder,
+    onSubmit: (values) => submitOrder(convertFormValues(values, currencyExponent)),
   });
   const allowExit = useDiscardGuard(form.dirty);
-  const { isPickup, lines, storeId } = form.values;
+  const { isPickup, lines, storeId } = convertFormValues(form.values, currencyExponent);
+  const setLines = (newLines) => form.setValues((values) => ({ ...values, lines: newLines, currencyExponent }));
   const total = useOrderTotal(lines);
 
   const footer = (
@@ -93,7 +96,7 @@ export function OrderEditorScreen({ navigation, route }) {
           {...form.bindChoice('isPickup')}
         />
       </RowGroup>
-      <OrderLinesField storeId={storeId} error={form.getError('lines')} {...form.bindChoice('lines')} />
+      <OrderLinesField storeId={storeId} value={lines} error={form.getError('lines')} onChange={setLines} />
     </Screen>
   );
 }

@@ -219,6 +219,49 @@ describe('the editor', () => {
     expect(names[0]).toHaveTextContent('Coffee');
   });
 
+  test('an order names the exponent of its prices', async () => {
+    const { server } = await openNewOrder();
+    await addProduct('Coffee');
+
+    await press('Place order');
+
+    expect(server.listBodies('POST /orders')).toMatchObject([{ currencyExponent: 2, lines: [{ price: 590 }] }]);
+  });
+
+  describe('after a currency correction', () => {
+    async function addCoffeeAndCorrectCurrency() {
+      const app = await openNewOrder();
+      await addProduct('Coffee');
+      const items = [{ ...coffee, salePrice: 5900 }];
+      app.server.routes['GET /me'] = () =>
+        buildAccount('owner', { organization: { currency: 'KWD', currencyExponent: 3 } });
+      app.server.routes['GET /products'] = () => ({ items, deletedIds: [], cursor: 'end', hasMore: false });
+      await app.sendEvent({ topic: 'account' });
+      await app.sendEvent({ topic: 'catalog' });
+      return app;
+    }
+
+    test('a line is shown and saved in the new minor units', async () => {
+      const { server } = await addCoffeeAndCorrectCurrency();
+      expect(screen.getByText(/5\.900 each/)).toBeVisible();
+
+      await press('Place order');
+
+      expect(server.listBodies('POST /orders')).toMatchObject([{ currencyExponent: 3, lines: [{ price: 5900 }] }]);
+    });
+
+    test('the same product adds to its earlier line', async () => {
+      const { server, showBarcode } = await addCoffeeAndCorrectCurrency();
+      await press('Scan');
+
+      await showBarcode(BARCODE);
+
+      await press('Done');
+      await press('Place order');
+      expect(server.listBodies('POST /orders')[0].lines).toEqual([{ productId: coffee.id, qty: 2, price: 5900 }]);
+    });
+  });
+
   test('a ready order cannot be edited', async () => {
     await openOrder({ order: readyPickup });
 

@@ -74,6 +74,55 @@ test("saving keeps another phone's change of a field that was not edited", async
   expect(server.listBodies('PUT /products/:id')).toMatchObject([{ name: 'Milk chocolate', salePrice: 999 }]);
 });
 
+describe('a currency correction that the phone has not received', () => {
+  const buildOwner = (organization) =>
+    buildAccount('owner', { organization: { isCurrencyLocked: false, ...organization } });
+
+  function correctCurrency(server) {
+    const items = [{ ...chocolate, salePrice: 2500, purchasePrice: 1200 }];
+    server.routes['GET /me'] = () => buildOwner({ currency: 'KWD', currencyExponent: 3 });
+    server.routes['GET /products'] = () => ({ items, deletedIds: [], cursor: 'end', hasMore: false });
+  }
+
+  test('a new product names the exponent of its prices', async () => {
+    const { server } = await openProducts({ me: buildOwner() });
+    await fillNewProduct('2.50');
+    correctCurrency(server);
+
+    await press('Save');
+
+    expect(server.listBodies('PUT /products/:id')).toMatchObject([{ salePrice: 250, currencyExponent: 2 }]);
+  });
+
+  test('an edited price and an unedited one are sent in the same minor units', async () => {
+    const { server } = await openProducts({ me: buildOwner() });
+    await press(/Dark chocolate/);
+    await press('Edit');
+    await type('Sale price', '3.10');
+    correctCurrency(server);
+
+    await press('Save');
+
+    expect(server.listBodies('PUT /products/:id')).toMatchObject([
+      { salePrice: 3100, purchasePrice: 1200, currencyExponent: 3 },
+    ]);
+  });
+
+  test('a price for a selection names its exponent', async () => {
+    const { server } = await openProducts({ me: buildOwner(), routes: { 'PATCH /products': () => ({ items: [] }) } });
+    await press('Select');
+    await press(/Dark chocolate/, 'checkbox');
+    await press('Edit');
+    await press('Set one price');
+    await type('Sale price', '3.10');
+    correctCurrency(server);
+
+    await press('Apply to 1 product');
+
+    expect(server.listBodies('PATCH /products')).toMatchObject([{ salePrice: 310, currencyExponent: 2 }]);
+  });
+});
+
 test('a product with sales is deactivated instead of deleted', async () => {
   const { server } = await openProducts({ routes: { 'DELETE /products/:id': () => refuse(409, 'product_has_sales') } });
   await press(/Dark chocolate/);

@@ -23,7 +23,7 @@ export function BulkEditButton({ productIds }) {
   const { t } = useTranslation();
   const { defaultTaxRate } = useAccount().organization;
   const { formatNumber, formatPercent } = useFormat();
-  const { changePrices, updateProducts } = useProductActions();
+  const { changePrices, setPrice, updateProducts } = useProductActions();
   const { showSuccess } = useToast();
   const hasTax = useHasTax();
   const [openSheet, setOpenSheet] = useState(null);
@@ -88,7 +88,7 @@ export function BulkEditButton({ productIds }) {
         <AmountSheet
           {...sheetProps}
           label={t('products.salePrice')}
-          onSubmit={(salePrice) => applyChanges({ salePrice })}
+          onSubmit={(salePrice) => confirmAfter(setPrice(productIds, salePrice))}
         />
       )}
       {openSheet === 'changePrices' && (

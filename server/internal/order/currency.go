@@ -6,6 +6,7 @@ import (
 
 	"tillory/server/internal/database"
 	"tillory/server/internal/money"
+	"tillory/server/internal/schema"
 	"tillory/server/internal/store"
 )
 
@@ -57,4 +58,22 @@ func RescaleAmounts(tx *gorm.DB, rescaling store.Rescaling) error {
 	return rescaling.RunUpdate(tx, `
 		UPDATE orders SET total = (SELECT sum(total) FROM order_lines WHERE organization_id = orders.organization_id AND order_id = orders.id)
 		WHERE organization_id = @organizationID RETURNING total AS amount`)
+}
+
+// convertLines returns lines with their prices converted from sentExponent to the organization's currency.
+// It must take tx's first lock. Error code: amount_too_large.
+func convertLines(tx *gorm.DB, organizationID uuid.UUID, lines []schema.OrderLineInput, sentExponent *int) ([]schema.OrderLineInput, error) {
+	rescaling, err := store.LockRescaling(tx, organizationID, sentExponent)
+	if err != nil {
+		return nil, err
+	}
+	converted := make([]schema.OrderLineInput, len(lines))
+	for index, line := range lines {
+		line.Price = rescaling.ConvertAmount(line.Price)
+		if err := money.CheckAmount(line.Price); err != nil {
+			return nil, err
+		}
+		converted[index] = line
+	}
+	return converted, nil
 }

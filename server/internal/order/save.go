@@ -23,11 +23,14 @@ import (
 // It needs manageOrders. Error codes: unknown_product, invalid_quantity, amount_too_large, id_conflict.
 func (s *Service) CreateOrder(ctx context.Context, principal access.Principal, input schema.OrderInput) (result schema.Order, isCreated bool, err error) {
 	db := s.db.WithContext(ctx)
-	placed, err := buildOrder(db, principal, input, s.now())
-	if err != nil {
-		return schema.Order{}, false, err
-	}
-	err = db.Transaction(func(tx *gorm.DB) error {
+	var placed order
+	err = db.Transaction(func(tx *gorm.DB) (err error) {
+		if input.Lines, err = convertLines(tx, principal.OrganizationID, input.Lines, input.CurrencyExponent); err != nil {
+			return err
+		}
+		if placed, err = buildOrder(tx, principal, input, s.now()); err != nil {
+			return err
+		}
 		number, err := store.IncrementCounter(tx, principal.OrganizationID, store.CounterOrderNumber)
 		if err != nil {
 			return err
@@ -62,6 +65,9 @@ func (s *Service) CreateOrder(ctx context.Context, principal access.Principal, i
 func (s *Service) UpdateOrder(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.OrderUpdate) (schema.Order, error) {
 	var edited order
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if input.Lines, err = convertLines(tx, principal.OrganizationID, input.Lines, input.CurrencyExponent); err != nil {
+			return err
+		}
 		if edited, err = lockOrder(tx, principal, id); err != nil {
 			return err
 		}

@@ -25,6 +25,11 @@ func (s *Service) UpdateProducts(ctx context.Context, principal access.Principal
 		return schema.ProductList{}, apperror.Invalid("conflicting_changes", "taxRate and usesDefaultTaxRate exclude each other")
 	}
 	return s.writeSelection(ctx, principal, update.ProductIDs, func(tx *gorm.DB, revision Revision, products []*Product) error {
+		if update.SalePrice != nil {
+			if err := convertPrices(tx, revision, update.CurrencyExponent, update.SalePrice); err != nil {
+				return err
+			}
+		}
 		for _, product := range products {
 			if err := product.applyUpdate(update); err != nil {
 				return err

@@ -11,7 +11,9 @@ import (
 	"tillory/server/internal/access"
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/database"
+	"tillory/server/internal/money"
 	"tillory/server/internal/schema"
+	"tillory/server/internal/store"
 )
 
 // Product is a row of the catalog. Other packages read it; only this one writes it.
@@ -89,7 +91,7 @@ func LoadProducts(db *gorm.DB, organizationID uuid.UUID, ids []uuid.UUID) (map[u
 }
 
 // SaveProduct creates or replaces the product with id, and keeps its photo. It needs manageProducts.
-// Error codes: duplicate_barcode, duplicate_sku.
+// Error codes: amount_too_large, duplicate_barcode, duplicate_sku.
 func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, id uuid.UUID, input schema.ProductInput) (schema.Product, error) {
 	product := Product{
 		OrganizationID: principal.OrganizationID,
@@ -108,6 +110,9 @@ func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, i
 		AsksPrice:      input.AsksPrice,
 	}
 	err := s.writeCatalog(ctx, principal.OrganizationID, func(tx *gorm.DB, revision Revision) error {
+		if err := convertPrices(tx, revision, input.CurrencyExponent, &product.SalePrice, &product.PurchasePrice); err != nil {
+			return err
+		}
 		if err := checkSKUUnused(tx, product); err != nil {
 			return err
 		}
@@ -119,6 +124,27 @@ func (s *Service) SaveProduct(ctx context.Context, principal access.Principal, i
 		return WriteProducts(tx, revision, []*Product{&product})
 	})
 	return product.toSchema(principal.HasPermission(schema.PermissionViewCosts)), err
+}
+
+// convertPrices converts prices, in place, from sentExponent to the organization's currency. A change of
+// exponent needs the catalog lock that revision holds, so store.LockRescaling is unnecessary, and would deadlock with it.
+// Error code: amount_too_large.
+func convertPrices(tx *gorm.DB, revision Revision, sentExponent *int, prices ...*int64) error {
+	if sentExponent == nil {
+		return nil
+	}
+	organization, err := store.GetOrganization(tx, revision.OrganizationID)
+	if err != nil {
+		return err
+	}
+	rescaling := store.Rescaling{ExponentDelta: organization.CurrencyExponent - *sentExponent}
+	for _, price := range prices {
+		*price = rescaling.ConvertAmount(*price)
+		if err := money.CheckAmount(*price); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func checkSKUUnused(tx *gorm.DB, product Product) error {
