@@ -39,18 +39,22 @@ export function ProductEditorScreen({ navigation, route }) {
   const [productId] = useState(() => existingId ?? randomUUID());
   const product = useProduct(existingId);
   const [initialProduct] = useState(product);
+  // The values of each earlier save. One that failed may have been stored in whole or in part.
+  const [submittedValues, setSubmittedValues] = useState([]);
 
   const form = useForm({
     initialValues: toFormValues(initialProduct, currencyExponent, defaults),
     validationSchema: createProductSchema(currencyExponent),
     fieldsByErrorCode: { duplicate_barcode: 'newBarcode', duplicate_sku: 'sku' },
     async onSubmit(values) {
+      const earlierValues = [form.initialValues, ...submittedValues];
+      setSubmittedValues([...submittedValues, values]);
       if (initialProduct) {
-        await updateProduct(initialProduct, toProductChanges(values, form.initialValues, currencyExponent));
+        await updateProduct(initialProduct, toProductChanges(values, earlierValues, currencyExponent));
       } else {
         await createProduct(productId, toProductInput(values, currencyExponent));
       }
-      if (values.photo?.formPart || (!values.photo && form.initialValues.photo)) {
+      if (values.photo?.formPart || (!values.photo && earlierValues.some(({ photo }) => photo))) {
         await savePhoto(productId, values.photo);
       }
       showSuccess(t('products.saved'));
@@ -58,7 +62,7 @@ export function ProductEditorScreen({ navigation, route }) {
       navigation.goBack();
     },
   });
-  const allowExit = useDiscardGuard(form.dirty);
+  const allowExit = useDiscardGuard(form.dirty || submittedValues.length > 0);
 
   function closeAfterRemoval() {
     allowExit();

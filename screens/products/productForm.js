@@ -75,9 +75,10 @@ export function toProductInput({ newBarcode, photo, ...values }, exponent) {
   };
 }
 
-/** Returns the fields of toProductInput in which values differ from initialValues. */
-export function toProductChanges(values, initialValues, exponent) {
-  const initialInput = toProductInput(initialValues, exponent);
-  const isChanged = ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field]);
+/** Returns the fields of toProductInput in which values differ from any entry of earlierValues. */
+export function toProductChanges(values, earlierValues, exponent) {
+  const earlierInputs = earlierValues.map((entry) => toProductInput(entry, exponent));
+  const isChanged = ([field, value]) =>
+    earlierInputs.some((input) => JSON.stringify(value) !== JSON.stringify(input[field]));
   return Object.fromEntries(Object.entries(toProductInput(values, exponent)).filter(isChanged));
 }

@@ -74,6 +74,64 @@ test("saving keeps another phone's change of a field that was not edited", async
   expect(server.listBodies('PUT /products/:id')).toMatchObject([{ name: 'Milk chocolate', salePrice: 999 }]);
 });
 
+describe('after a save whose photo upload has failed', () => {
+  async function saveNewNameWithPhoto() {
+    let storedProduct = chocolate;
+    const app = await openProducts({
+      routes: {
+        'GET /products': () => ({ items: [storedProduct], deletedIds: [], cursor: 'end', hasMore: false }),
+        'PUT /products/:id': ({ body }) => (storedProduct = body),
+        'PUT /products/:id/photo': () => refuse(503, 'busy'),
+        'DELETE /products/:id/photo': () => storedProduct,
+      },
+    });
+    app.device.photos.pickPhoto.mockResolvedValue({ uri: 'file:///photo.jpg', formPart: 'photo' });
+    await press(/Dark chocolate/);
+    await press('Edit');
+    await type('Name', 'Milk chocolate');
+    await press('Add photo');
+    await press('Choose from library');
+    await press('Save');
+    return app;
+  }
+
+  async function removePhoto() {
+    await press('Change photo');
+    await press('Remove photo');
+  }
+
+  test('a field that is changed back to its opening value is saved', async () => {
+    const { server } = await saveNewNameWithPhoto();
+    await type('Name', 'Dark chocolate');
+
+    await press('Save');
+
+    expect(server.listBodies('PUT /products/:id').map(({ name }) => name)).toEqual([
+      'Milk chocolate',
+      'Dark chocolate',
+    ]);
+  });
+
+  test('a removed photo is deleted, in case only the response was lost', async () => {
+    const { server } = await saveNewNameWithPhoto();
+    await removePhoto();
+
+    await press('Save');
+
+    expect(server.listBodies('DELETE /products/:id/photo')).toHaveLength(1);
+  });
+
+  test('leaving with the opening values asks first', async () => {
+    await saveNewNameWithPhoto();
+    await type('Name', 'Dark chocolate');
+    await removePhoto();
+
+    await press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
 describe('a currency correction that the phone has not received', () => {
   const buildOwner = (organization) =>
     buildAccount('owner', { organization: { isCurrencyLocked: false, ...organization } });
