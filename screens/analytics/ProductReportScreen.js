@@ -47,7 +47,7 @@ export function ProductReportScreen({ navigation, route }) {
           leading={<Avatar name={name} photoId={product?.photoId} />}
           title={name}
           subtitle={formatDateRange(range)}
-          onPress={product && (() => navigation.navigate('Product', { productId }))}
+          onPress={product && (() => navigation.navigate('Product', { productId }, { pop: true }))}
         />
         <Divider />
         <View style={layout.row}>

@@ -44,7 +44,7 @@ export function ProductScreen({ navigation, route }) {
           <Row
             icon="stats-chart-outline"
             title={t('products.report')}
-            onPress={() => navigation.navigate('ProductReport', { productId })}
+            onPress={() => navigation.navigate('ProductReport', { productId }, { pop: true })}
           />
         )}
         {canOpen('Labels') && (

@@ -232,9 +232,9 @@ describe('the product report', () => {
     ],
   });
   const routes = { 'GET /analytics/products/:id': buildReport };
+  const products = [buildProduct({ id: 'cheese', name: 'Cheese', unit: 'kg' })];
 
   test('shows units, revenue, stock and receipts', async () => {
-    const products = [buildProduct({ id: 'cheese', name: 'Cheese', unit: 'kg' })];
     await openAnalytics({}, { routes, products, stockLevels: [{ productId: 'cheese', quantity: 4.5 }] });
 
     await press(/Cheese/);
@@ -263,6 +263,31 @@ describe('the product report', () => {
     await press(/Cheese/);
 
     expect(await waitForParams(server, 'GET /analytics/products/cheese')).toMatchObject({ from: getToday() });
+  });
+
+  test('returns to the product that it was opened from', async () => {
+    await renderApp({ routes, products });
+    await press('Products', 'tab');
+    await press(/Cheese/);
+    await press(/Sales report/);
+    await screen.findByText('Stock now');
+
+    await press(/Cheese/);
+
+    await press('Back');
+    expect(screen.getByRole('heading', { name: 'Products' })).toBeOnTheScreen();
+  });
+
+  test('is returned to from the product that it opened', async () => {
+    await openAnalytics({}, { routes, products });
+    await press(/Cheese/);
+    await screen.findByText('Stock now');
+    await press(/Cheese/);
+
+    await press(/Sales report/);
+
+    await press('Back');
+    expect(screen.getByRole('heading', { name: 'Analytics' })).toBeOnTheScreen();
   });
 
   test('needs a connection', async () => {
