@@ -331,6 +331,17 @@ describe('shifts', () => {
       expect(report).toMatchObject({ cashSales: 0, cashRefunds: 300, difference: 0 });
     });
 
+    test('a refund that is confirmed after the next shift has opened does not count in that shift', async () => {
+      const { shifts, getReport } = await openShift();
+      await shifts.addPendingPayment(STORE.id, REFUND);
+      await shifts.closeShift(STORE.id, { countedCash: 4700 });
+      await shifts.openShift(STORE.id, { openingCash: 4700, membership: OWNER.membership });
+
+      await shifts.recordRefund(STORE.id, REFUND);
+
+      expect(getReport()).toMatchObject({ cashRefunds: 0, expectedCash: 4700 });
+    });
+
     test('a payment that the server does not have yet stays pending', async () => {
       await (await openShift()).shifts.addPendingPayment(STORE.id, HAND_OVER);
 
