@@ -33,13 +33,13 @@ async function remove(name) {
   }
 }
 
-// The phone's file operations never overlap. Here each takes several steps, between which another could remove its file.
-let lastOperation = Promise.resolve();
+/**
+ * The phone's file operations never overlap. Here each takes several steps, between which another could remove
+ * its file, so each holds this Web Lock. End-to-end tests take it too.
+ */
+export const FILE_LOCK_NAME = 'dev/files';
 
-function runExclusively(operation) {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
-}
+const runExclusively = (operation) => navigator.locks.request(FILE_LOCK_NAME, operation);
 
 export const files = {
   listNames: () => runExclusively(listNames),

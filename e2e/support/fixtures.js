@@ -42,19 +42,19 @@ const test = baseTest.extend({
 
   /** Installs the app on a further phone. An uncaught error or a crash report on any phone fails the test. */
   openPhone: async ({ browser, server, appUrl }, use) => {
-    const contexts = [];
+    const phones = [];
     const errors = [];
     await use(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack));
       page.on('console', (message) => message.text().startsWith('Crash report') && errors.push(message.text()));
       const phone = new Phone(page, server, appUrl);
       await phone.install();
+      phones.push(phone);
       return phone;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(phones.map((phone) => phone.close()));
     expect(errors).toEqual([]);
   },
 

@@ -3,6 +3,7 @@ const path = require('node:path');
 const { expect, test } = require('@playwright/test');
 
 const { resetCodeLimits, waitForCode } = require('./shop');
+const { FILE_LOCK_NAME } = require('../../dev/fakes/files');
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '..', '..', 'screenshots');
 // Longer than the scanner's repeat interval.
@@ -29,11 +30,25 @@ class Phone {
         this.sockets.add(socket.connectToServer());
       }
     });
-    await this.restart();
+    await this.page.goto(this.appUrl);
   }
 
-  restart() {
-    return this.page.goto(this.appUrl);
+  /** Waits for the app's file operations and blocks further ones, because unloading the page would cut one short. */
+  lockFiles() {
+    return this.page.evaluate((lockName) => {
+      // The callback never settles, so the lock is held until the page unloads.
+      return new Promise((onLocked) => navigator.locks.request(lockName, () => new Promise(() => onLocked())));
+    }, FILE_LOCK_NAME);
+  }
+
+  async restart() {
+    await this.lockFiles();
+    await this.page.goto(this.appUrl);
+  }
+
+  async close() {
+    await this.lockFiles();
+    await this.page.context().close();
   }
 
   async setOffline(isOffline) {

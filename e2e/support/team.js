@@ -1,4 +1,5 @@
 const { createPhoneNumber, signInByApi } = require('./shop');
+const { FILE_LOCK_NAME } = require('../../dev/fakes/files');
 
 /** Invites phoneNumber to the shop's first store, and returns the membership. */
 function inviteMember(shop, { role = 'manager', displayName = 'Deputy', phoneNumber = createPhoneNumber() } = {}) {
@@ -20,12 +21,15 @@ async function findMember(shop, displayName) {
 
 /** Returns everything that the app has stored, secure storage and files included, as one text. */
 function readStoredText(phone) {
-  return phone.page.evaluate(async () => {
-    const handles = await Array.fromAsync((await navigator.storage.getDirectory()).values());
-    // A file that the app replaces or deletes meanwhile cannot be read.
-    const files = await Promise.allSettled(handles.map(async (handle) => (await handle.getFile()).text()));
-    return JSON.stringify([{ ...localStorage }, files]);
-  });
+  return phone.page.evaluate(
+    (lockName) =>
+      navigator.locks.request(lockName, async () => {
+        const handles = await Array.fromAsync((await navigator.storage.getDirectory()).values());
+        const files = await Promise.all(handles.map(async (handle) => (await handle.getFile()).text()));
+        return JSON.stringify([{ ...localStorage }, files]);
+      }),
+    FILE_LOCK_NAME,
+  );
 }
 
 module.exports = { addMember, findMember, inviteMember, readStoredText };
