@@ -49,7 +49,8 @@ async function expectShiftCash(phone, shop, expectedCash) {
   await openCheckoutMenuEntry(phone, 'Shift');
   await closeShift(phone, '0');
   await expect(phone.getText('Expected cash').locator('..')).toContainText((expectedCash / 100).toFixed(2));
-  expect((await shop.request('GET', '/shifts')).items).toMatchObject([{ expectedCash }]);
+  // The shift reaches the server through the outbox.
+  await expect.poll(async () => (await shop.request('GET', '/shifts')).items).toMatchObject([{ expectedCash }]);
 }
 
 test('a partial refund pays back the price paid and returns only that line to stock', async ({ phone, shop }) => {

@@ -114,6 +114,7 @@ test('the reorder list becomes a receipt draft with expected quantities', async 
 test('a saved tax rate applies to the next sale', async ({ phone, shop }) => {
   await addHighlighter(shop);
   await phone.signIn(shop.ownerPhone);
+  await phone.expectText('Make your first sale');
   await phone.openFromMore('Tax and register');
 
   await phone.fill('Default tax rate, %', '10');

@@ -19,12 +19,14 @@ async function typeQuantity(phone, productName, text) {
   await phone.tap(new RegExp(`^Quantity of ${productName}`));
   await phone.fill('Quantity', text);
   await phone.tap('Done');
+  await expect(phone.getControl('Quantity', 'textbox')).toHaveCount(0);
 }
 
 async function setExpectedQuantity(phone, productName, text) {
   await phone.tap(new RegExp(`^Expected of ${productName}`));
   await phone.fill('Expected quantity', text);
   await phone.tap('Save');
+  await expect(phone.getControl('Expected quantity', 'textbox')).toHaveCount(0);
 }
 
 function expectQuantity(phone, productName, quantity) {

@@ -35,7 +35,8 @@ async function startServer({ isSeeded = false } = {}) {
   const databaseUrl = Object.assign(new URL(adminUrl), { pathname: `/${databaseName}` }).href;
   await runSql(adminUrl, `CREATE DATABASE ${databaseName}`);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'tillory-photos-'));
-  const textsByPhone = new Map();
+  // Other messages are ignored: a job sends an invitation at any time, and it must not replace a code.
+  const codesByPhone = new Map();
   let child;
   let port = '0';
 
@@ -55,10 +56,10 @@ async function startServer({ isSeeded = false } = {}) {
     return new Promise((resolve, reject) => {
       child.once('exit', (exitCode) => reject(new Error(`The server exited with code ${exitCode}`)));
       createInterface({ input: child.stdout }).on('line', (line) => {
-        const sms = /^SMS to (\S+): (.*)/.exec(line);
+        const codeSms = /^SMS to (\S+): (\d{6}) /.exec(line);
         const listening = /^Server listening on port (\d+)/.exec(line);
-        if (sms) {
-          textsByPhone.set(sms[1], sms[2]);
+        if (codeSms) {
+          codesByPhone.set(codeSms[1], codeSms[2]);
         } else if (listening) {
           [, port] = listening;
           resolve();
@@ -82,11 +83,11 @@ async function startServer({ isSeeded = false } = {}) {
     stopProcess,
     query: (statement, values) => runSql(databaseUrl, statement, values),
 
-    /** Returns and forgets the newest SMS to phone, or undefined. */
-    takeSms(phone) {
-      const text = textsByPhone.get(phone);
-      textsByPhone.delete(phone);
-      return text;
+    /** Returns and forgets the newest sign-in code of phone, or undefined. */
+    takeCode(phone) {
+      const code = codesByPhone.get(phone);
+      codesByPhone.delete(phone);
+      return code;
     },
 
     async stop() {

@@ -15,7 +15,7 @@ function createPhoneNumber() {
 
 async function waitForCode(server, phone) {
   for (let attempt = 0; attempt < SMS_POLL_COUNT; attempt++) {
-    const code = /^\d{6}/.exec(server.takeSms(phone) ?? '')?.[0];
+    const code = server.takeCode(phone);
     if (code) {
       return code;
     }
