@@ -99,6 +99,22 @@ test('a confirmed order can be edited', async ({ phone, shop }) => {
   expect((await shop.request('GET', `/orders/${order.id}`)).total).toBe(1770);
 });
 
+test('an order that is open during a currency correction keeps its prices', async ({ phone, shop }) => {
+  const order = await placeOrder(shop, await addCoffee(shop));
+  await openOrders(phone, shop);
+  await phone.tap(/Café Lumen/);
+  await phone.tap('Edit order');
+  await phone.expectText('€5.90 each');
+
+  await shop.request('PATCH', '/organization', { currency: 'KWD' });
+  await phone.expectText(/5\.900 each$/);
+  await phone.tap('One more: Coffee');
+  await phone.tap('Save');
+
+  await phone.expectText(/^3 × .*5\.900$/);
+  expect((await shop.request('GET', `/orders/${order.id}`)).total).toBe(17_700);
+});
+
 test('a cancelled order leaves the open list', async ({ phone, shop }) => {
   await placeOrder(shop, await addCoffee(shop));
   await openOrders(phone, shop);
