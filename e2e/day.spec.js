@@ -1,11 +1,15 @@
 const { expect, test } = require('./support/fixtures');
 const {
   closeShift,
-  enableShifts,
+  discountCart,
   expectFigures,
   finishSale,
   openCheckoutMenuEntry,
   openShift,
+  payByCard,
+  payByCardAndCash,
+  setUpRegister,
+  takeCashOut,
   typeScans,
 } = require('./support/register');
 const { addStock } = require('./support/stock');
@@ -35,12 +39,7 @@ const CHEESE_LABEL_750_G = '2100001007508';
 const OPENING_QUANTITY = 20;
 
 async function setUpShop(shop) {
-  await enableShifts(shop);
-  await shop.request('PATCH', '/organization', {
-    defaultTaxRate: 7,
-    taxIncluded: false,
-    scaleLabels: [{ prefix: '21', content: 'weight' }],
-  });
+  await setUpRegister(shop, { defaultTaxRate: 7 });
   for (const fields of [
     { name: 'Wine', salePrice: 990, purchasePrice: 500, taxRate: 19, barcodes: [WINE_BARCODE] },
     { name: 'Bread', salePrice: 235, purchasePrice: 100, barcodes: [BREAD_BARCODE] },
@@ -48,12 +47,6 @@ async function setUpShop(shop) {
   ]) {
     await addStock(shop, await shop.addProduct(fields), OPENING_QUANTITY);
   }
-}
-
-async function payByCard(phone, total) {
-  await phone.tap(`Pay ${total}`);
-  await phone.tap('Card', 'radio');
-  await finishSale(phone, 'Approved, finish sale');
 }
 
 async function sellOnline(phone) {
@@ -66,9 +59,7 @@ async function sellOnline(phone) {
   await payByCard(phone, '€10.36');
 
   await typeScans(phone, WINE_BARCODE, WINE_BARCODE, WINE_BARCODE, BREAD_BARCODE);
-  await phone.tap('Discount on the cart');
-  await phone.fill('Percent off', '10');
-  await phone.tap('Apply discount');
+  await discountCart(phone, '10');
   await phone.tap('Pay €34.07');
   await finishSale(phone);
 }
@@ -76,11 +67,7 @@ async function sellOnline(phone) {
 async function sellOffline(phone) {
   await phone.setOffline(true);
   await typeScans(phone, WINE_BARCODE, WINE_BARCODE);
-  await phone.tap('Pay €23.56');
-  await phone.tap('Split', 'radio');
-  await phone.tapKeys('1500');
-  await phone.tap('Approved, take the cash');
-  await finishSale(phone);
+  await payByCardAndCash(phone, '€23.56', '1500');
 
   await phone.restart();
   await phone.tap('Sell');
@@ -105,14 +92,6 @@ async function refundOneWine(phone) {
   await phone.tap('Done');
   await phone.tap('Back');
   await phone.tap('Back');
-}
-
-async function takeCashOutAndClose(phone) {
-  await openCheckoutMenuEntry(phone, 'Shift');
-  await phone.tap('Cash out');
-  await phone.fill('Amount', '20');
-  await phone.tap('Save');
-  await closeShift(phone, '78.50');
 }
 
 async function expectShiftReport(phone) {
@@ -194,7 +173,8 @@ test('after a day at the register, the shift report, Analytics, stock and the ex
   await sellOnline(phone);
   await sellOffline(phone);
   await refundOneWine(phone);
-  await takeCashOutAndClose(phone);
+  await takeCashOut(phone, '20');
+  await closeShift(phone, '78.50');
 
   await test.step("the phone's shift report", () => expectShiftReport(phone));
   await phone.tap('Back');

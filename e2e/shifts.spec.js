@@ -1,11 +1,15 @@
 const { expect, test } = require('./support/fixtures');
 const {
   closeShift,
-  enableShifts,
+  discountCart,
   expectFigures,
   finishSale,
   openCheckoutMenuEntry,
   openShift,
+  payByCard,
+  payByCardAndCash,
+  setUpRegister,
+  takeCashOut,
   typeScans,
 } = require('./support/register');
 
@@ -13,12 +17,7 @@ const WINE_BARCODE = '4006381333931';
 const CHEESE_LABEL = '2100001027506';
 
 async function openCheckout(phone, shop) {
-  await enableShifts(shop);
-  await shop.request('PATCH', '/organization', {
-    defaultTaxRate: 5,
-    taxIncluded: false,
-    scaleLabels: [{ prefix: '21', content: 'weight' }],
-  });
+  await setUpRegister(shop, { defaultTaxRate: 5 });
   await shop.addProduct({ name: 'Wine', salePrice: 990, barcodes: [WINE_BARCODE] });
   await shop.addProduct({ name: 'Cheese', sku: '00001', unit: 'kg', salePrice: 380, taxRate: 0 });
   await phone.signIn(shop.ownerPhone);
@@ -36,34 +35,23 @@ test("a shift's report on the phone, with sales still queued, equals the server'
   await finishSale(phone);
 
   await typeScans(phone, CHEESE_LABEL);
-  await phone.tap('Pay €10.45');
-  await phone.tap('Card', 'radio');
-  await finishSale(phone, 'Approved, finish sale');
+  await payByCard(phone, '€10.45');
 
   await phone.setOffline(true);
   await typeScans(phone, WINE_BARCODE, WINE_BARCODE);
-  await phone.tap('Pay €20.79');
-  await phone.tap('Split', 'radio');
-  await phone.tapKeys('1500');
-  await phone.tap('Approved, take the cash');
-  await finishSale(phone);
+  await payByCardAndCash(phone, '€20.79', '1500');
 
   await typeScans(phone, WINE_BARCODE, CHEESE_LABEL, '96385074');
   await phone.tap('Sell anyway');
   await phone.fill('Price', '1');
   await phone.tap('Done');
-  await phone.tap('Discount on the cart');
-  await phone.fill('Percent off', '10');
-  await phone.tap('Apply discount');
+  await discountCart(phone, '10');
   await phone.tap('Pay €19.71');
   await finishSale(phone);
 
   await phone.restart();
   await phone.tap('Sell');
-  await openCheckoutMenuEntry(phone, 'Shift');
-  await phone.tap('Cash out');
-  await phone.fill('Amount', '20');
-  await phone.tap('Save');
+  await takeCashOut(phone, '20');
   await closeShift(phone, '65');
 
   await phone.expectText('4 sales');
