@@ -62,7 +62,7 @@ func (s *seeder) createOrganization() error {
 	s.stores = []*seedStore{mainStreet, riverside}
 	for index, store := range s.stores {
 		store.id, store.deviceID, store.changesByProductID = s.generateID(), s.generateID(), map[uuid.UUID][]stockChange{}
-		s.owner.Stores = append(s.owner.Stores, access.Store{ID: store.id, Name: store.name, TimeZone: timeZone, IsAssigned: true})
+		s.owner.Stores = append(s.owner.Stores, access.Store{ID: store.id, Name: store.name, TimeZone: timeZone})
 		err := s.tx.Exec(`
 			INSERT INTO stores (organization_id, id, name, city, time_zone, code, shifts_enabled, created_at)
 			VALUES (?, ?, ?, 'Berlin', ?, ?, ?, ?)`,

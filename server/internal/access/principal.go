@@ -24,16 +24,17 @@ type Principal struct {
 	// CurrencyExponent can change during the request unless IsCurrencyFinal, which holds from the first sale on.
 	CurrencyExponent int
 	IsCurrencyFinal  bool
-	// Stores has every store of the organization, so that an unassigned store is told from an unknown one.
+	// Stores has the stores that the principal may use, oldest first.
 	Stores []Store
+	// OrganizationStoreIDs tells an unassigned store from an unknown one.
+	OrganizationStoreIDs []uuid.UUID
 }
 
 // Store is a store of the principal's organization.
 type Store struct {
-	ID         uuid.UUID
-	Name       string
-	TimeZone   string
-	IsAssigned bool
+	ID       uuid.UUID
+	Name     string
+	TimeZone string
 }
 
 // HasPermission reports whether the principal's role has permission.
@@ -60,24 +61,20 @@ func (p Principal) RequireUser() error {
 // RequireStore returns the store, forbidden when it is not assigned to the principal, or not_found.
 func (p Principal) RequireStore(storeID uuid.UUID) (Store, error) {
 	index := slices.IndexFunc(p.Stores, func(store Store) bool { return store.ID == storeID })
-	if index < 0 {
+	switch {
+	case index >= 0:
+		return p.Stores[index], nil
+	case slices.Contains(p.OrganizationStoreIDs, storeID):
+		return Store{}, apperror.Forbidden("store %s is not assigned to the caller", storeID)
+	default:
 		return Store{}, apperror.NotFound("store", storeID)
 	}
-	if !p.Stores[index].IsAssigned {
-		return Store{}, apperror.Forbidden("store %s is not assigned to the caller", storeID)
-	}
-	return p.Stores[index], nil
-}
-
-// ListAssignedStores returns the stores that the principal may use.
-func (p Principal) ListAssignedStores() []Store {
-	return slices.DeleteFunc(slices.Clone(p.Stores), func(store Store) bool { return !store.IsAssigned })
 }
 
 // ResolveStoreFilter returns the one store that storeID names, or all assigned stores when it is nil.
 func (p Principal) ResolveStoreFilter(storeID *uuid.UUID) ([]Store, error) {
 	if storeID == nil {
-		return p.ListAssignedStores(), nil
+		return p.Stores, nil
 	}
 	store, err := p.RequireStore(*storeID)
 	return []Store{store}, err

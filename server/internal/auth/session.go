@@ -48,28 +48,27 @@ const principalQuery = `
 		memberships.role, organizations.cashiers_can_refund, organizations.cashiers_can_discount,
 		coalesce(organizations.default_tax_rate, 0) AS default_tax_rate, organizations.tax_included, organizations.currency_exponent,
 		(SELECT true FROM sales WHERE organization_id = sessions.organization_id ORDER BY id LIMIT 1) AS is_currency_final,
-		(SELECT json_agg(json_build_object(
-			'id', stores.id, 'name', stores.name, 'timeZone', stores.time_zone,
-			'isAssigned', memberships.role = 'owner' OR EXISTS (
-				SELECT FROM membership_stores
-				WHERE organization_id = stores.organization_id AND membership_id = memberships.id AND store_id = stores.id)
-			) ORDER BY stores.created_at, stores.id)
-		FROM stores WHERE stores.organization_id = sessions.organization_id) AS stores
+		(SELECT json_agg(id) FROM stores WHERE organization_id = sessions.organization_id) AS organization_store_ids,
+		(SELECT json_agg(json_build_object('id', id, 'name', name, 'timeZone', time_zone) ORDER BY created_at, id)
+			FROM stores WHERE organization_id = sessions.organization_id AND (memberships.role = 'owner' OR id = ANY (ARRAY(
+				SELECT store_id FROM membership_stores WHERE organization_id = sessions.organization_id AND membership_id = memberships.id
+			)))) AS stores
 	FROM sessions
 	LEFT JOIN memberships ON memberships.organization_id = sessions.organization_id AND memberships.id = sessions.membership_id
 	LEFT JOIN organizations ON organizations.id = sessions.organization_id
 	WHERE sessions.id = ? AND sessions.expires_at > ? AND (memberships.active AND memberships.status = 'accepted') IS NOT FALSE`
 
 type principalRow struct {
-	UserID           uuid.UUID
-	OrganizationID   uuid.UUID
-	MembershipID     uuid.UUID
-	ExpiresAt        time.Time
-	Role             schema.Role
-	CurrencyExponent int
-	IsCurrencyFinal  bool
-	Policy           access.Policy  `gorm:"embedded"`
-	Stores           []access.Store `gorm:"serializer:json"`
+	UserID               uuid.UUID
+	OrganizationID       uuid.UUID
+	MembershipID         uuid.UUID
+	ExpiresAt            time.Time
+	Role                 schema.Role
+	CurrencyExponent     int
+	IsCurrencyFinal      bool
+	Policy               access.Policy  `gorm:"embedded"`
+	Stores               []access.Store `gorm:"serializer:json"`
+	OrganizationStoreIDs []uuid.UUID    `gorm:"serializer:json;column:organization_store_ids"`
 }
 
 // Authenticate returns the principal of token and renews its session. It reads the database
@@ -106,15 +105,16 @@ func LoadPrincipal(db *gorm.DB, sessionID uuid.UUID, now time.Time) (access.Prin
 		}
 	}
 	return access.Principal{
-		SessionID:        sessionID,
-		UserID:           row.UserID,
-		OrganizationID:   row.OrganizationID,
-		MembershipID:     row.MembershipID,
-		Role:             row.Role,
-		Policy:           row.Policy,
-		CurrencyExponent: row.CurrencyExponent,
-		IsCurrencyFinal:  row.IsCurrencyFinal,
-		Stores:           row.Stores,
+		SessionID:            sessionID,
+		UserID:               row.UserID,
+		OrganizationID:       row.OrganizationID,
+		MembershipID:         row.MembershipID,
+		Role:                 row.Role,
+		Policy:               row.Policy,
+		CurrencyExponent:     row.CurrencyExponent,
+		IsCurrencyFinal:      row.IsCurrencyFinal,
+		Stores:               row.Stores,
+		OrganizationStoreIDs: row.OrganizationStoreIDs,
 	}, nil
 }
 

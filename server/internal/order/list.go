@@ -133,6 +133,6 @@ func (s *Service) GetOrderSummary(ctx context.Context, principal access.Principa
 			FROM orders WHERE organization_id = stores.organization_id AND store_id = stores.id
 		) AS counts
 		WHERE stores.organization_id = ? AND stores.id IN ? ORDER BY stores.created_at, stores.id`,
-		openStatuses, principal.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores())).Scan(&items).Error
+		openStatuses, principal.OrganizationID, access.ListStoreIDs(principal.Stores)).Scan(&items).Error
 	return schema.OrderSummary{Items: items}, err
 }

@@ -92,6 +92,6 @@ func (s *Service) ListSuppliers(ctx context.Context, principal access.Principal)
 		SELECT (array_agg(supplier ORDER BY number DESC))[1] FROM receipts
 		WHERE organization_id = ? AND store_id IN ? AND status <> 'discarded' AND supplier <> ''
 		GROUP BY lower(supplier) ORDER BY max(number) DESC LIMIT ?`,
-		principal.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores()), maxSupplierCount).Scan(&suppliers).Error
+		principal.OrganizationID, access.ListStoreIDs(principal.Stores), maxSupplierCount).Scan(&suppliers).Error
 	return schema.SupplierList{Items: suppliers}, err
 }

@@ -73,7 +73,7 @@ func BuildReorderList(db *gorm.DB, principal access.Principal, storeID uuid.UUID
 	items := []schema.ReorderItem{}
 	err := db.Raw(reorderListQuery, database.Args{
 		"organizationID":     principal.OrganizationID,
-		"assignedStoreIDs":   database.Array(access.ListStoreIDs(principal.ListAssignedStores())),
+		"assignedStoreIDs":   database.Array(access.ListStoreIDs(principal.Stores)),
 		"storeID":            storeID,
 		"now":                now,
 		"windowStart":        now.Add(-salesWindowDays * 24 * time.Hour),

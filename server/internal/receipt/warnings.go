@@ -27,7 +27,7 @@ func listWarnings(db *gorm.DB, principal access.Principal, stored receipt, produ
 		WHERE organization_id = ? AND store_id IN ? AND status = 'posted' AND lower(supplier_doc_no) = lower(nullif(?, ''))
 			AND lower(supplier) = lower(?) AND id IS DISTINCT FROM ?
 		ORDER BY number LIMIT 1`,
-		stored.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores()),
+		stored.OrganizationID, access.ListStoreIDs(principal.Stores),
 		stored.SupplierDocNo, stored.Supplier, stored.PrecedingID).Scan(&duplicateNumbers).Error
 	if err != nil {
 		return nil, err

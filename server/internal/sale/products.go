@@ -32,7 +32,7 @@ const unknownBarcodesQuery = `
 func (s *Service) ListUnknownBarcodes(ctx context.Context, principal access.Principal) (schema.UnknownBarcodeList, error) {
 	items := []schema.UnknownBarcode{}
 	err := s.db.WithContext(ctx).Raw(unknownBarcodesQuery,
-		principal.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores()), unknownBarcodeLimit).Scan(&items).Error
+		principal.OrganizationID, access.ListStoreIDs(principal.Stores), unknownBarcodeLimit).Scan(&items).Error
 	for index := range items {
 		items[index].LastSoldAt = items[index].LastSoldAt.UTC()
 	}

@@ -27,7 +27,7 @@ func ListStores(db *gorm.DB, principal access.Principal) ([]schema.Store, error)
 		SELECT stores.*, organizations.currency FROM stores
 		JOIN organizations ON organizations.id = stores.organization_id
 		WHERE stores.organization_id = ? AND stores.id IN ? ORDER BY stores.created_at, stores.id`,
-		principal.OrganizationID, access.ListStoreIDs(principal.ListAssignedStores())).Scan(&stores).Error
+		principal.OrganizationID, access.ListStoreIDs(principal.Stores)).Scan(&stores).Error
 	if !principal.HasPermission(schema.PermissionManageOrganization) {
 		for index := range stores {
 			stores[index].Code = ""
@@ -42,7 +42,7 @@ func (s *Service) SaveStore(ctx context.Context, principal access.Principal, id 
 	if err := CheckTimeZone(input.TimeZone); err != nil {
 		return schema.Store{}, err
 	}
-	if _, err := principal.RequireStore(id); err != nil && len(principal.Stores) >= maxStoresPerOrganization {
+	if _, err := principal.RequireStore(id); err != nil && len(principal.OrganizationStoreIDs) >= maxStoresPerOrganization {
 		return schema.Store{}, apperror.Invalid("too_many_stores", "an organization has at most %d stores", maxStoresPerOrganization)
 	}
 	var saved schema.Store
