@@ -57,7 +57,11 @@ BEGIN
   IF NOT FOUND THEN
     RETURN false;
   END IF;
-  INSERT INTO sale_lines SELECT * FROM jsonb_populate_recordset(NULL::sale_lines, lines);
+  INSERT INTO sale_lines (organization_id, sale_id, store_id, local_date,
+    line_number, product_id, barcode, name, unit, qty, price, unit_cost, discount, tax_rate, tax, total)
+  SELECT sale.organization_id, sale.id, sale.store_id, sale.local_date,
+    line_number, product_id, barcode, name, unit, qty, price, unit_cost, discount, tax_rate, tax, total
+  FROM jsonb_populate_recordset(NULL::sale_lines, lines);
   IF movements <> '[]' THEN
     PERFORM apply_stock_movements((sale.organization_id, sale.store_id, 'sale', sale.id, sale.cashier_membership_id)::stock_document, movements);
   END IF;

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -30,7 +31,7 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	}
 	// JIT compilation takes longer than it saves on every statement that is costly enough to trigger it.
 	config.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTextUUIDs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxLifetime(connectionLifetime)
@@ -45,6 +46,15 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
 	return db, nil
+}
+
+// registerTextUUIDs makes pgx send UUIDs in the text that their driver.Valuer returns.
+// It would otherwise fail to encode that text as binary, parse it, and encode it again.
+func registerTextUUIDs(_ context.Context, connection *pgx.Conn) error {
+	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}}
+	connection.TypeMap().RegisterType(uuidType)
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}})
+	return nil
 }
 
 // Close closes the pool of db.

@@ -76,15 +76,11 @@ func buildSale(db *gorm.DB, principal access.Principal, input schema.SaleInput, 
 
 func (s *sale) addLine(input schema.SaleLineInput, productsByID map[uuid.UUID]product.Product) error {
 	line := saleLine{
-		OrganizationID: s.OrganizationID,
-		SaleID:         s.ID,
-		LineNumber:     len(s.Lines) + 1,
-		StoreID:        s.StoreID,
-		LocalDate:      s.LocalDate,
-		Qty:            input.Qty,
-		Price:          input.Price,
-		Discount:       input.Discount,
-		TaxRate:        input.TaxRate,
+		LineNumber: len(s.Lines) + 1,
+		Qty:        input.Qty,
+		Price:      input.Price,
+		Discount:   input.Discount,
+		TaxRate:    input.TaxRate,
 	}
 	switch {
 	case input.Qty == 0:

@@ -36,23 +36,19 @@ type sale struct {
 }
 
 type saleLine struct {
-	OrganizationID uuid.UUID       `json:"organization_id"`
-	SaleID         uuid.UUID       `json:"sale_id"`
-	LineNumber     int             `json:"line_number"`
-	StoreID        uuid.UUID       `json:"store_id"`
-	LocalDate      database.Date   `json:"local_date"`
-	ProductID      *uuid.UUID      `json:"product_id"`
-	Barcode        *string         `json:"barcode"`
-	Name           string          `json:"name"`
-	Unit           schema.Unit     `json:"unit"`
-	Qty            schema.Quantity `json:"qty"`
-	Price          int64           `json:"price"`
-	UnitCost       int64           `json:"unit_cost"`
-	Discount       int64           `json:"discount"`
-	TaxRate        schema.TaxRate  `json:"tax_rate"`
-	Tax            int64           `json:"tax"`
-	Total          int64           `json:"total"`
-	RefundedQty    schema.Quantity `json:"refunded_qty"`
+	LineNumber  int             `json:"line_number"`
+	ProductID   *uuid.UUID      `json:"product_id"`
+	Barcode     *string         `json:"barcode"`
+	Name        string          `json:"name"`
+	Unit        schema.Unit     `json:"unit"`
+	Qty         schema.Quantity `json:"qty"`
+	Price       int64           `json:"price"`
+	UnitCost    int64           `json:"unit_cost"`
+	Discount    int64           `json:"discount"`
+	TaxRate     schema.TaxRate  `json:"tax_rate"`
+	Tax         int64           `json:"tax"`
+	Total       int64           `json:"total"`
+	RefundedQty schema.Quantity `json:"-"`
 }
 
 // FormatNumber returns the number on the customer's receipt, such as "3F9A-12C0-77B1".
