@@ -14,7 +14,8 @@ CREATE TABLE stock_levels (
   quantity numeric(18, 3) NOT NULL,
   version bigint NOT NULL,
   counted_at timestamptz,
-  PRIMARY KEY (organization_id, store_id, product_id),
+  -- product_id precedes store_id, so that deleting an organization finds each product's levels without a further index.
+  PRIMARY KEY (organization_id, product_id, store_id),
   FOREIGN KEY (organization_id, store_id) REFERENCES stores ON DELETE CASCADE,
   FOREIGN KEY (organization_id, product_id) REFERENCES products ON DELETE CASCADE
 );
@@ -34,7 +35,7 @@ CREATE TABLE stock_movements (
   occurred_at timestamptz NOT NULL,
   -- In time order, so that a past balance reads only the movements after it.
   PRIMARY KEY (organization_id, store_id, product_id, occurred_at, id),
-  FOREIGN KEY (organization_id, store_id, product_id) REFERENCES stock_levels ON DELETE CASCADE
+  FOREIGN KEY (organization_id, product_id, store_id) REFERENCES stock_levels ON DELETE CASCADE
 );
 
 CREATE TABLE stock_adjustments (

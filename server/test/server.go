@@ -123,11 +123,17 @@ func (s *Server) SendBlockedRequest(tx *gorm.DB, send func() Response) Response 
 	s.t.Helper()
 	responses := make(chan Response, 1)
 	go func() { responses <- send() }()
+	s.WaitUntilBlocked()
+	require.NoError(s.t, tx.Commit().Error)
+	return <-responses
+}
+
+// WaitUntilBlocked returns once a statement waits for a lock.
+func (s *Server) WaitUntilBlocked() {
+	s.t.Helper()
 	require.Eventually(s.t, func() bool {
 		return s.CountRows("(SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock') AS blocked") > 0
 	}, Timeout, pollInterval, "the request waits for no lock")
-	require.NoError(s.t, tx.Commit().Error)
-	return <-responses
 }
 
 // AttachServer returns a Server for a process that already listens at url. Only its clients and sockets work.

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 )
 
@@ -11,6 +12,11 @@ const selectProducts = `
 	SELECT organization_id, id, name, sku, barcodes, sale_price, purchase_price, unit, min_stock, active,
 		category, tax_rate, tracks_stock, asks_price, photo_id, deleted, version, updated_at
 	FROM products `
+
+// LoadCatalog returns the organization's products that are not deleted, by ascending id.
+func LoadCatalog(db *gorm.DB, organizationID uuid.UUID) ([]Product, error) {
+	return queryProducts(db, "WHERE organization_id = ? AND NOT deleted ORDER BY id", organizationID)
+}
 
 // queryProducts returns the rows that clauses select. It serves every sale and the catalog
 // download, where GORM's reflection would take a large share of the time.

@@ -21,9 +21,10 @@ type catalog struct {
 	byName map[string][]*product.Product
 }
 
-func indexCatalog(products []*product.Product) catalog {
+func indexCatalog(products []product.Product) catalog {
 	index := catalog{bySKU: map[string]*product.Product{}, byBarcode: map[string]*product.Product{}, byName: map[string][]*product.Product{}}
-	for _, existing := range products {
+	for productIndex := range products {
+		existing := &products[productIndex]
 		index.bySKU[existing.SKU] = existing
 		for _, barcode := range existing.Barcodes {
 			index.byBarcode[product.NormalizeBarcode(barcode)] = existing

@@ -32,7 +32,7 @@ type plan struct {
 	conflicts []schema.ImportBarcodeConflict
 }
 
-func buildPlan(rows []*row, products []*product.Product, barcodeOwners []schema.ImportBarcodeOwner) *plan {
+func buildPlan(rows []*row, products []product.Product, barcodeOwners []schema.ImportBarcodeOwner) *plan {
 	index := indexCatalog(products)
 	matchRows(rows, index)
 

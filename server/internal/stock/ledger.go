@@ -1,6 +1,7 @@
 package stock
 
 import (
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -43,8 +44,49 @@ func ApplyMovements(tx *gorm.DB, document Document, movements []Movement) error 
 	if len(movements) == 0 {
 		return nil
 	}
-	return tx.Exec("SELECT apply_stock_movements(CAST(ROW(?, ?, ?, ?, ?) AS stock_document), ?)",
-		document.OrganizationID, document.StoreID, document.Kind, document.ID, document.MembershipID, database.JSON(movements)).Error
+	return callApplyFunction(tx, document, movements, nil)
+}
+
+// versionGap is far more than the number of writes that a store receives during one transaction.
+const versionGap = 1_000_000_000
+
+// ApplyMovementsOfNewProducts is ApplyMovements for products that tx has created, while it holds the catalog lock.
+// No other transaction can write their levels, so the store's sales continue meanwhile. The levels get a version
+// ahead of those sales, and the store is locked only afterwards, to advance its counter to that version.
+func ApplyMovementsOfNewProducts(tx *gorm.DB, document Document, movements []Movement) error {
+	if len(movements) == 0 {
+		return nil
+	}
+	initialVersion, err := LoadVersion(tx, document.OrganizationID, document.StoreID)
+	if err != nil {
+		return err
+	}
+	reservedVersion := initialVersion + versionGap
+	if err := callApplyFunction(tx, document, movements, &reservedVersion); err != nil {
+		return err
+	}
+	nextVersion, err := LockStore(tx, document.OrganizationID, document.StoreID)
+	if err != nil {
+		return err
+	}
+	if nextVersion > reservedVersion {
+		return fmt.Errorf("stock version %d has passed the reserved version %d", nextVersion, reservedVersion)
+	}
+	return tx.Exec("UPDATE store_counters SET stock_version = ? WHERE organization_id = ? AND store_id = ?",
+		reservedVersion, document.OrganizationID, document.StoreID).Error
+}
+
+func callApplyFunction(tx *gorm.DB, document Document, movements []Movement, reservedVersion *int64) error {
+	return tx.Exec("SELECT apply_stock_movements(CAST(ROW(?, ?, ?, ?, ?) AS stock_document), ?, ?)",
+		document.OrganizationID, document.StoreID, document.Kind, document.ID, document.MembershipID,
+		database.JSON(movements), reservedVersion).Error
+}
+
+// LoadVersion returns the store's stock version without locking it. A level that changes later gets a higher one.
+func LoadVersion(db *gorm.DB, organizationID, storeID uuid.UUID) (int64, error) {
+	var version int64
+	err := db.Raw("SELECT stock_version FROM store_counters WHERE organization_id = ? AND store_id = ?", organizationID, storeID).Scan(&version).Error
+	return version, err
 }
 
 // LockStore increments and returns the store's stock version, which serializes its stock writes

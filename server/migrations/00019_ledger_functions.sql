@@ -17,9 +17,11 @@ CREATE TYPE stock_document AS (organization_id uuid, store_id uuid, kind text, i
 -- Each statement of a function takes a new snapshot, so counted_at is read after the lock is granted.
 -- Levels are summed by product, because an upsert fails when it names a row twice. A level keeps
 -- its version when its quantity does not change, so that a full count does not resend every level.
-CREATE FUNCTION apply_stock_movements(document stock_document, requested_movements jsonb) RETURNS void LANGUAGE plpgsql AS $$
+-- With a reserved_version, the store is not locked: see stock.ApplyMovementsOfNewProducts.
+CREATE FUNCTION apply_stock_movements(document stock_document, requested_movements jsonb, reserved_version bigint DEFAULT NULL)
+RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
-  new_version bigint := lock_store(document.organization_id, document.store_id);
+  new_version bigint := coalesce(reserved_version, lock_store(document.organization_id, document.store_id));
 BEGIN
   WITH requested AS (
     SELECT movement.*, document.kind, (
