@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"tillory/server/internal/database"
 )
 
 const selectProducts = `
@@ -16,6 +18,19 @@ const selectProducts = `
 // LoadCatalog returns the organization's products that are not deleted, by ascending id.
 func LoadCatalog(db *gorm.DB, organizationID uuid.UUID) ([]Product, error) {
 	return queryProducts(db, "WHERE organization_id = ? AND NOT deleted ORDER BY id", organizationID)
+}
+
+// LoadProductsByCode returns those of LoadCatalog that have one of skus or normalizedBarcodes.
+func LoadProductsByCode(db *gorm.DB, organizationID uuid.UUID, skus, normalizedBarcodes []string) ([]Product, error) {
+	return queryProducts(db, `
+		WHERE organization_id = @organizationID AND id IN (
+			SELECT id FROM products
+			WHERE organization_id = @organizationID AND sku = ANY (@skus) AND sku <> '' AND NOT deleted
+			UNION
+			SELECT product_id FROM product_barcodes
+			WHERE organization_id = @organizationID AND normalized_barcode = ANY (@barcodes)
+		) ORDER BY id`,
+		database.Args{"organizationID": organizationID, "skus": database.Array(skus), "barcodes": database.Array(normalizedBarcodes)})
 }
 
 // queryProducts returns the rows that clauses select. It serves every sale and the catalog

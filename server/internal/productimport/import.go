@@ -124,7 +124,7 @@ func loadPlan(db *gorm.DB, parsed parsedImport) (*plan, error) {
 	if organization.Currency != parsed.currency {
 		return nil, apperror.New(http.StatusServiceUnavailable, "busy", "the currency changed during the import; retry the request")
 	}
-	products, err := product.LoadCatalog(db, organizationID)
+	products, err := loadCandidates(db, organizationID, parsed.rows)
 	if err != nil {
 		return nil, err
 	}

@@ -5,7 +5,9 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
+	"gorm.io/gorm"
 
 	"tillory/server/internal/product"
 )
@@ -19,6 +21,22 @@ type catalog struct {
 	byBarcode map[string]*product.Product
 	// byName keeps the order of creation, which for imported products is the order of their rows.
 	byName map[string][]*product.Product
+}
+
+// loadCandidates returns the products that rows can match or take a barcode from.
+// A row without a SKU can match by its folded name, which needs the whole catalog.
+func loadCandidates(db *gorm.DB, organizationID uuid.UUID, rows []*row) ([]product.Product, error) {
+	var skus, barcodes []string
+	for _, current := range rows {
+		if current.sku == "" {
+			return product.LoadCatalog(db, organizationID)
+		}
+		skus = append(skus, current.sku)
+		for _, barcode := range current.barcodes {
+			barcodes = append(barcodes, product.NormalizeBarcode(barcode))
+		}
+	}
+	return product.LoadProductsByCode(db, organizationID, skus, barcodes)
 }
 
 func indexCatalog(products []product.Product) catalog {

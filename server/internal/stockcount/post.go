@@ -38,40 +38,42 @@ func applyCorrections(tx *gorm.DB, principal access.Principal, id uuid.UUID) err
 	if err != nil {
 		return err
 	}
-	// Sales wait for the store's lock, so the lines are stored before it, and only those that change again after it.
-	preliminaryLines, err := computeLines(tx, count)
+	// Sales wait for the store's lock, so the lines are computed and stored before it.
+	stockVersion, err := stock.LoadVersion(tx, count.OrganizationID, count.StoreID)
 	if err != nil {
-		return err
-	}
-	if err := saveChangedLines(tx, count, preliminaryLines, nil); err != nil {
-		return err
-	}
-	// The final balances are read under the store's lock. An offline sale that commits first
-	// is part of them, and one that commits later sees counted_at and is offset.
-	if _, err := stock.LockStore(tx, count.OrganizationID, count.StoreID); err != nil {
 		return err
 	}
 	lines, err := computeLines(tx, count)
 	if err != nil {
 		return err
 	}
-	if !slices.ContainsFunc(lines, func(line stockCountLine) bool { return line.IsCounted }) {
-		return apperror.Invalid("empty_draft", "stock count %s has no counted line", count.ID)
+	if err := checkLines(count, lines); err != nil {
+		return err
+	}
+	if err := saveListedLines(tx, count, lines); err != nil {
+		return err
+	}
+
+	// The balances that have changed since are read under the lock. An offline sale that commits
+	// first is part of them, and one that commits later sees counted_at and is offset.
+	if _, err := stock.LockStore(tx, count.OrganizationID, count.StoreID); err != nil {
+		return err
+	}
+	changedLines, err := computeChangedLines(tx, count, stockVersion)
+	if err != nil {
+		return err
+	}
+	if err := saveListedLines(tx, count, changedLines); err != nil {
+		return err
 	}
 
 	var listedProductIDs []uuid.UUID
-	movements := make([]stock.Movement, len(lines))
-	for index, line := range lines {
-		if err := stock.CheckUnit(line.Name, line.Unit, line.CountedQty); err != nil {
-			return err
-		}
+	var movements []stock.Movement
+	for _, line := range indexByProductID(slices.Concat(lines, changedLines)) {
 		if line.isListed() {
 			listedProductIDs = append(listedProductIDs, line.ProductID)
 		}
-		movements[index] = stock.Movement{ProductID: line.ProductID, QuantityDelta: line.CountedQty - line.ExpectedQty, OccurredAt: line.CountedAt}
-	}
-	if err := saveChangedLines(tx, count, lines, indexByProductID(preliminaryLines)); err != nil {
-		return err
+		movements = append(movements, stock.Movement{ProductID: line.ProductID, QuantityDelta: line.CountedQty - line.ExpectedQty, OccurredAt: line.CountedAt})
 	}
 	err = selectLines(tx, count).
 		Where("product_id NOT IN (SELECT unnest(CAST(? AS uuid[])))", database.Array(listedProductIDs)).Delete(&stockCountLine{}).Error
@@ -83,13 +85,18 @@ func applyCorrections(tx *gorm.DB, principal access.Principal, id uuid.UUID) err
 	return stock.ApplyMovements(tx, stock.NewDocument(principal, count.StoreID, schema.MovementKindCount, count.ID), movements)
 }
 
-// saveChangedLines stores the listed lines that differ from savedByProductID.
-func saveChangedLines(tx *gorm.DB, count stockCount, lines []stockCountLine, savedByProductID map[uuid.UUID]stockCountLine) error {
-	var changedLines []stockCountLine
+func checkLines(count stockCount, lines []stockCountLine) error {
+	if !slices.ContainsFunc(lines, func(line stockCountLine) bool { return line.IsCounted }) {
+		return apperror.Invalid("empty_draft", "stock count %s has no counted line", count.ID)
+	}
 	for _, line := range lines {
-		if line.isListed() && line != savedByProductID[line.ProductID] {
-			changedLines = append(changedLines, line)
+		if err := stock.CheckUnit(line.Name, line.Unit, line.CountedQty); err != nil {
+			return err
 		}
 	}
-	return saveLines(tx, count, changedLines)
+	return nil
+}
+
+func saveListedLines(tx *gorm.DB, count stockCount, lines []stockCountLine) error {
+	return saveLines(tx, count, slices.DeleteFunc(slices.Clone(lines), func(line stockCountLine) bool { return !line.isListed() }))
 }

@@ -86,19 +86,31 @@ const countLinesQuery = `
 	JOIN products ON products.organization_id = @organizationID AND products.id = lines.product_id AND tracks_stock
 	LEFT JOIN stock_levels AS level
 		ON level.organization_id = @organizationID AND level.store_id = @storeID AND level.product_id = lines.product_id
-	ORDER BY is_counted DESC, lines.counted_at, name, lines.product_id`
+`
 
 // computeLines returns a draft's lines with the ledger's balances at the moment of counting.
 // It leaves out products that do not track stock.
 func computeLines(db *gorm.DB, count stockCount) (lines []stockCountLine, err error) {
-	err = db.Raw(countLinesQuery, database.Args{
+	err = db.Raw(countLinesQuery+"ORDER BY is_counted DESC, lines.counted_at, name, lines.product_id", buildLineArgs(count)).Scan(&lines).Error
+	return lines, err
+}
+
+// computeChangedLines returns those of computeLines whose level has changed since the store had stockVersion.
+func computeChangedLines(db *gorm.DB, count stockCount, stockVersion int64) (lines []stockCountLine, err error) {
+	args := buildLineArgs(count)
+	args["stockVersion"] = stockVersion
+	err = db.Raw(countLinesQuery+"WHERE level.version > @stockVersion", args).Scan(&lines).Error
+	return lines, err
+}
+
+func buildLineArgs(count stockCount) database.Args {
+	return database.Args{
 		"organizationID": count.OrganizationID,
 		"storeID":        count.StoreID,
 		"countID":        count.ID,
 		"createdAt":      count.CreatedAt,
 		"isFull":         count.Scope == schema.StockCountScopeFull,
-	}).Scan(&lines).Error
-	return lines, err
+	}
 }
 
 func loadPostedLines(db *gorm.DB, count stockCount) (lines []stockCountLine, err error) {
