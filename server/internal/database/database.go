@@ -31,7 +31,7 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	}
 	// JIT compilation takes longer than it saves on every statement that is costly enough to trigger it.
 	config.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTextUUIDs))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerTextFormats))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxLifetime(connectionLifetime)
@@ -48,12 +48,14 @@ func Open(databaseURL string, poolSize int) (*gorm.DB, error) {
 	return db, nil
 }
 
-// registerTextUUIDs makes pgx send UUIDs in the text that their driver.Valuer returns.
+// registerTextFormats makes pgx send UUIDs and arrays as the text that their driver.Valuer returns.
 // It would otherwise fail to encode that text as binary, parse it, and encode it again.
-func registerTextUUIDs(_ context.Context, connection *pgx.Conn) error {
-	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}}
-	connection.TypeMap().RegisterType(uuidType)
-	connection.TypeMap().RegisterType(&pgtype.Type{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}})
+func registerTextFormats(_ context.Context, connection *pgx.Conn) error {
+	types := connection.TypeMap()
+	for _, oid := range []uint32{pgtype.UUIDOID, pgtype.UUIDArrayOID, pgtype.TextArrayOID} {
+		builtIn, _ := types.TypeForOID(oid)
+		types.RegisterType(&pgtype.Type{Name: builtIn.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: builtIn.Codec}})
+	}
 	return nil
 }
 

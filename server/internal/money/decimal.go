@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"math"
 	"strconv"
+	"strings"
 
 	"github.com/shopspring/decimal"
 )
@@ -28,6 +29,10 @@ const (
 
 // ParseDecimal parses text such as "1.238". It fails on more than three fraction digits.
 func ParseDecimal(text string) (Decimal, error) {
+	// As in String, whole numbers avoid the general conversion. PostgreSQL writes them with three zeros.
+	if whole, err := strconv.ParseInt(strings.TrimSuffix(text, ".000"), 10, 32); err == nil {
+		return Decimal(whole) * One, nil
+	}
 	parsed, err := decimal.NewFromString(text)
 	if err != nil {
 		return 0, fmt.Errorf("%q is not a decimal number", text)
