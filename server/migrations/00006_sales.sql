@@ -13,6 +13,9 @@ CREATE TABLE sales (
   discount bigint NOT NULL,
   tax bigint NOT NULL,
   tax_included boolean NOT NULL,
+  -- Sums over the lines, which reports would otherwise compute for each line. profit is exact, and NULL when no line has a cost.
+  profit numeric,
+  revenue_without_cost bigint NOT NULL DEFAULT 0,
   marks jsonb NOT NULL,
   -- Not a foreign key: a paid sale is kept even when its shift never reaches the server.
   shift_id uuid,

@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"tillory/server/internal/access"
@@ -29,16 +30,25 @@ type activity struct {
 	Tax             int64
 	Refunds         int64
 	PaidElsewhere   int64
+	// Profit is not valid when no line has a cost.
+	Profit             decimal.NullDecimal
+	RevenueWithoutCost int64
 }
 
+// A refund takes back the revenue of its lines. It recovers their cost only when the goods return to stock.
 const activityStatement = `
 	WITH sold AS (
 		SELECT local_date, store_id, cashier_membership_id AS membership_id,
 			count(*) AS sale_count, count(*) FILTER (WHERE marks <> '[]') AS marked_sale_count,
-			sum(total) AS turnover, sum(cash_amount) AS cash, sum(discount) AS discounts, sum(tax) AS charged_tax
+			sum(total) AS turnover, sum(cash_amount) AS cash, sum(discount) AS discounts, sum(tax) AS charged_tax,
+			sum(profit) AS profit, sum(revenue_without_cost) AS revenue_without_cost
 		FROM sales WHERE ` + ScopeCondition + ` GROUP BY 1, 2, 3
 	), refunded AS (
-		SELECT local_date, store_id, membership_id, sum(total) AS refunds, sum(tax) AS refunded_tax
+		SELECT local_date, store_id, membership_id, sum(total) AS refunds, sum(tax) AS refunded_tax, sum((
+			SELECT sum(refund_lines.total - refund_lines.tax - CASE WHEN returns_to_stock THEN refund_lines.qty * unit_cost ELSE 0 END)
+			FROM refund_lines JOIN sale_lines USING (organization_id, sale_id, line_number)
+			WHERE organization_id = refunds.organization_id AND refund_id = refunds.id AND unit_cost > 0
+		)) AS refunded_profit
 		FROM refunds WHERE ` + ScopeCondition + ` GROUP BY 1, 2, 3
 	), handed_over AS (
 		SELECT handed_over_local_date AS local_date, store_id, handed_over_by AS membership_id, sum(total) AS paid_elsewhere
@@ -48,7 +58,8 @@ const activityStatement = `
 		GROUP BY 1, 2, 3
 	)
 	SELECT local_date, store_id, membership_id, display_name AS member_name, sale_count, marked_sale_count, turnover,
-		cash, discounts, coalesce(charged_tax, 0) - coalesce(refunded_tax, 0) AS tax, refunds, paid_elsewhere
+		cash, discounts, coalesce(charged_tax, 0) - coalesce(refunded_tax, 0) AS tax, refunds, paid_elsewhere,
+		coalesce(profit - refunded_profit, profit, -refunded_profit) AS profit, revenue_without_cost
 	FROM sold
 	FULL JOIN refunded USING (local_date, store_id, membership_id)
 	FULL JOIN handed_over USING (local_date, store_id, membership_id)
@@ -65,14 +76,14 @@ func (s *Service) GetAnalytics(ctx context.Context, principal access.Principal, 
 	}
 	var (
 		activities       []activity
-		lines            lineFigures
+		top              topProducts
 		previousTurnover int64
 	)
 	err = s.reports.ReadSnapshot(ctx, func(tx *gorm.DB) error {
 		if err := tx.Raw(activityStatement, scope.BuildArgs()).Scan(&activities).Error; err != nil {
 			return err
 		}
-		if err := tx.Raw(lineFiguresStatement, scope.BuildArgs()).Scan(&lines).Error; err != nil {
+		if err := tx.Raw(topProductsStatement, scope.BuildArgs()).Scan(&top).Error; err != nil {
 			return err
 		}
 		return tx.Raw(turnoverStatement, scope.getPreviousPeriod().BuildArgs()).Scan(&previousTurnover).Error
@@ -85,8 +96,8 @@ func (s *Service) GetAnalytics(ctx context.Context, principal access.Principal, 
 	report.ByStore = sumByStore(scope.Stores, activities)
 	report.ByCashier = sumByCashier(activities)
 	report.PreviousTurnover = previousTurnover
-	report.TopByQuantity, report.TopByRevenue = lines.TopByQuantity, lines.TopByRevenue
-	report.GrossProfit, report.RevenueWithoutCost = lines.GrossProfit, lines.RevenueWithoutCost
+	report.TopByQuantity, report.TopByRevenue = top.ByQuantity, top.ByRevenue
+	report.GrossProfit = sumProfit(activities)
 	return report, nil
 }
 
@@ -102,6 +113,7 @@ func sumActivities(scope Scope, activities []activity) schema.Analytics {
 		report.Tax += row.Tax
 		report.Refunds += row.Refunds
 		report.PaidElsewhere += row.PaidElsewhere
+		report.RevenueWithoutCost += row.RevenueWithoutCost
 	}
 	report.DailyTurnover = scope.listDailyTurnover(turnoverByDate)
 	report.TurnoverByMethod.Card = report.Turnover - report.TurnoverByMethod.Cash
@@ -110,6 +122,20 @@ func sumActivities(scope Scope, activities []activity) schema.Analytics {
 		report.AverageSale = money.Prorate(report.Turnover, 1, int64(report.SaleCount))
 	}
 	return report
+}
+
+// sumProfit rounds once, at the end. It returns nil when no line has a cost.
+func sumProfit(activities []activity) *int64 {
+	var profit decimal.NullDecimal
+	for _, row := range activities {
+		if row.Profit.Valid {
+			profit = decimal.NewNullDecimal(profit.Decimal.Add(row.Profit.Decimal))
+		}
+	}
+	if !profit.Valid {
+		return nil
+	}
+	return new(profit.Decimal.Round(0).IntPart())
 }
 
 // sumByStore lists every store, also one without sales, by descending turnover.

@@ -55,12 +55,17 @@ func (d Decimal) IsWhole() bool {
 	return d%One == 0
 }
 
+// ToBigDecimal returns d for arithmetic whose result may not fit an int64.
+func (d Decimal) ToBigDecimal() decimal.Decimal {
+	return decimal.New(int64(d), -fractionDigits)
+}
+
 func (d Decimal) String() string {
 	// Most quantities are whole, and the general conversion allocates big integers.
 	if d.IsWhole() {
 		return strconv.FormatInt(int64(d/One), 10)
 	}
-	return decimal.New(int64(d), -fractionDigits).String()
+	return d.ToBigDecimal().String()
 }
 
 // MarshalJSON writes d as a JSON number.

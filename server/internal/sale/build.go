@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"tillory/server/internal/access"
@@ -70,6 +71,7 @@ func buildSale(db *gorm.DB, principal access.Principal, input schema.SaleInput, 
 	if err := result.convertAmounts(rescaling); err != nil {
 		return sale{}, err
 	}
+	result.sumProfit()
 	result.Marks, err = listMarks(db, principal, result, productsByID)
 	return result, err
 }
@@ -122,6 +124,18 @@ func (s *sale) setPayment(input schema.SaleInput) error {
 		return apperror.Invalid("tendered_too_small", "tendered must be at least the cash amount %d", s.CashAmount)
 	}
 	return nil
+}
+
+// sumProfit leaves out the lines whose cost is unknown, which would count as all profit.
+func (s *sale) sumProfit() {
+	for _, line := range s.Lines {
+		if line.UnitCost == 0 {
+			s.RevenueWithoutCost += line.Total
+			continue
+		}
+		cost := line.Qty.ToBigDecimal().Mul(decimal.NewFromInt(line.UnitCost))
+		s.Profit = decimal.NewNullDecimal(s.Profit.Decimal.Add(decimal.NewFromInt(line.Total - line.Tax)).Sub(cost))
+	}
 }
 
 func listProductIDs(lines []schema.SaleLineInput) []uuid.UUID {

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"tillory/server/internal/database"
@@ -26,6 +27,8 @@ type sale struct {
 	Discount              int64                `json:"discount"`
 	Tax                   int64                `json:"tax"`
 	TaxIncluded           bool                 `json:"tax_included"`
+	Profit                decimal.NullDecimal  `json:"profit"`
+	RevenueWithoutCost    int64                `json:"revenue_without_cost"`
 	Marks                 []schema.SaleMark    `json:"marks" gorm:"serializer:json"`
 	ShiftID               *uuid.UUID           `json:"shift_id"`
 	OrderID               *uuid.UUID           `json:"order_id"`
