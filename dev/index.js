@@ -12,6 +12,8 @@ const crashReporter = { setUserId() {}, recordError: (error) => console.error('C
 // Required lazily, because each set of services fails to load on the other platform.
 function getEnvironment() {
   if (Platform.OS === 'web') {
+    // React Native has it, but Safari does not.
+    globalThis.requestIdleCallback ??= (callback) => setTimeout(callback);
     // End-to-end tests put their own server's address in localStorage.
     const apiUrl = localStorage.getItem('dev/apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
     return { apiUrl, deviceServices: require('./fakes').browserServices };

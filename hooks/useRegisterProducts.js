@@ -11,6 +11,8 @@ const MAX_QUICK_PRODUCT_COUNT = 30;
 // Not refreshed after each sale, because buttons that change their order get tapped by mistake.
 const POPULAR_STALE_TIME_MS = 60 * 60 * 1000;
 
+const isActive = (product) => product?.active;
+
 /** Returns the products that get a one-tap button: those sold often in storeId, then those without a barcode. */
 export function useQuickProducts(storeId) {
   const { catalog, popularProducts } = useWorkspace();
@@ -30,9 +32,8 @@ export function useQuickProducts(storeId) {
     catalog.store,
     useShallow(() => {
       const popular = (popularIds ?? []).map(catalog.getProduct);
-      return [...new Set([...popular, ...catalog.listProductsWithoutBarcode()])]
-        .filter((product) => product?.active)
-        .slice(0, MAX_QUICK_PRODUCT_COUNT);
+      const withoutBarcode = catalog.listProductsWithoutBarcode({ filter: isActive, limit: MAX_QUICK_PRODUCT_COUNT });
+      return [...new Set([...popular.filter(isActive), ...withoutBarcode])].slice(0, MAX_QUICK_PRODUCT_COUNT);
     }),
   );
 }
@@ -46,6 +47,7 @@ export function useCodeLookup() {
     resolveCode,
     /** Reports whether text from the search box is a whole code, known or not, and not a search. */
     isWholeCode: (text) =>
-      isBarcode(text) && (Boolean(resolveCode(text)) || (/^\S*\d\S*$/.test(text) && catalog.search(text).length === 0)),
+      isBarcode(text) &&
+      (Boolean(resolveCode(text)) || (/^\S*\d\S*$/.test(text) && catalog.search(text, { limit: 1 }).length === 0)),
   };
 }

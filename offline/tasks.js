@@ -1,5 +1,11 @@
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const IDLE_TIMEOUT_MS = 500;
+
+/** Resolves when no input or rendering is waiting, or after IDLE_TIMEOUT_MS on a thread that stays busy. */
+export function waitForIdle() {
+  return new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+}
 
 /** Returns an exponential delay with jitter, so that phones do not all return at once after an outage. */
 export function getRetryDelay(failureCount) {

@@ -1,3 +1,4 @@
+import { ConnectionError } from '../../api/errors';
 import { createCatalog } from '../../offline/catalog';
 import { createMemoryFiles } from '../../utils/memoryFiles';
 import { buildProduct } from '../support/builders';
@@ -5,12 +6,12 @@ import { buildProduct } from '../support/builders';
 const FILE_NAME = 'catalog.jsonl';
 
 /** Opens a catalog whose server answers with pages in turn. */
-async function openCatalog(files, pages = []) {
+async function openCatalog(files, pages = [], otherCalls) {
   const listProducts = jest.fn();
   pages.forEach((page, index) =>
     listProducts.mockResolvedValueOnce({ items: [], cursor: `cursor-${index}`, hasMore: false, ...page }),
   );
-  const catalog = createCatalog({ api: { listProducts }, files, filePrefix: '', reportError() {} });
+  const catalog = createCatalog({ api: { listProducts, ...otherCalls }, files, filePrefix: '', reportError() {} });
   await catalog.load();
   return { catalog, listProducts };
 }
@@ -102,4 +103,63 @@ test('a cursor that the server refuses starts the download again', async () => {
   await catalog.sync();
 
   expect(catalog.search('')).toEqual([product]);
+});
+
+describe('after a product changes', () => {
+  const product = buildProduct({ barcodes: [], category: 'Bakery', taxRate: 0 });
+
+  /** Reads the catalog before the change too, so that a stale cached value would show. */
+  async function readAfterChange(fields, read) {
+    const { catalog } = await openCatalog(createMemoryFiles(), [
+      { items: [product] },
+      { items: [{ ...product, ...fields }] },
+    ]);
+    await catalog.sync();
+    read(catalog);
+    await catalog.sync();
+    return read(catalog);
+  }
+
+  test('its new category is listed', async () => {
+    expect(await readAfterChange({ category: 'Dairy' }, (catalog) => catalog.listCategories())).toEqual(['Dairy']);
+  });
+
+  test('its new tax rate counts', async () => {
+    expect(await readAfterChange({ taxRate: 7 }, (catalog) => catalog.hasTaxRates())).toBe(true);
+  });
+
+  test('its first barcode removes it from the products without one', async () => {
+    expect(await readAfterChange({ barcodes: ['B1'] }, (catalog) => catalog.listProductsWithoutBarcode())).toEqual([]);
+  });
+});
+
+describe('photo prefetching', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  const product = buildProduct({ photoId: 'first' });
+
+  async function syncWithPhotos(pages, getProductPhoto) {
+    const { catalog } = await openCatalog(createMemoryFiles(), pages, { getProductPhoto });
+    for (let index = 0; index < pages.length; index++) {
+      await catalog.sync();
+      await jest.runAllTimersAsync();
+    }
+  }
+
+  test('downloads a new photo', async () => {
+    const getProductPhoto = jest.fn(async () => new Uint8Array([1]));
+
+    await syncWithPhotos([{ items: [product] }, { items: [{ ...product, photoId: 'second' }] }], getProductPhoto);
+
+    expect(getProductPhoto.mock.calls).toEqual([['first'], ['second']]);
+  });
+
+  test('resumes with the next sync after a failure, even without changes', async () => {
+    const getProductPhoto = jest.fn(async () => new Uint8Array([1])).mockRejectedValueOnce(new ConnectionError());
+
+    await syncWithPhotos([{ items: [product] }, {}], getProductPhoto);
+
+    expect(getProductPhoto.mock.calls).toEqual([['first'], ['first']]);
+  });
 });
