@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { shallow, useShallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/shallow';
 
+import { useFocusedStore } from './useFocusedStore';
 import { useWorkspace } from './useWorkspace';
-import { createStockSelector } from '../offline/stockSelector';
-import { listShortages, sumStockValue } from '../utils/stock';
+import { sumBy } from '../utils/decimal';
+import { groupShortagesByProduct } from '../utils/stock';
 
 /** Returns the quantity, or null before the store's first download. It renders again only when that changes. */
 export function useStockQuantity(storeId, productId) {
@@ -23,7 +24,10 @@ export function useStockQuantities(stores, productId) {
   );
 }
 
-/** `isLoading` and `error` concern only the first download of stores; after it their levels work offline. */
+/**
+ * `isLoading` lasts until the levels of stores are read from the phone, or else downloaded.
+ * `isDownloading` and `error` concern only that first download; after it the levels work offline.
+ */
 export function useStockDownload(stores) {
   const { stockLevels } = useWorkspace();
   return useStore(
@@ -31,7 +35,11 @@ export function useStockDownload(stores) {
     useShallow(() => {
       const pendingStores = stores.filter((store) => !stockLevels.getSyncedAt(store.id));
       const error = pendingStores.map((store) => stockLevels.getSyncError(store.id)).find(Boolean);
-      return { isLoading: pendingStores.length > 0 && !error, error };
+      return {
+        isLoading: pendingStores.length > 0 && !error,
+        isDownloading: pendingStores.some((store) => stockLevels.isLoaded(store.id)) && !error,
+        error,
+      };
     }),
   );
 }
@@ -51,48 +59,29 @@ export function useStockSyncStatus(stores) {
   );
 }
 
-/** Returns the result of createStockSelector for stores. Without products it covers the whole catalog. */
-function useStockScan({ scan, update }, stores, products) {
+/** Returns getSummary(store.id) for each of stores, where getSummary comes from offline/stockSummaries.js. */
+function useStockSummaries(getSummary, stores) {
   const { catalog, stockLevels } = useWorkspace();
-  // Callers build `stores` on each render, so the selector depends on its content.
-  const joinedStoreIds = stores.map((store) => store.id).join();
-  const selectResult = useMemo(() => {
-    const listProducts = () => products ?? catalog.listProducts();
-    const storeIds = joinedStoreIds.split(',');
-    return createStockSelector({ catalog, stockLevels, storeIds, listProducts, scan, update });
-  }, [catalog, joinedStoreIds, products, scan, stockLevels, update]);
-  useStore(catalog.store, selectResult);
-  return useStore(stockLevels.store, selectResult);
+  const selectSummaries = useShallow(() => stores.map((store) => getSummary(store.id)));
+  useFocusedStore(catalog.store, selectSummaries);
+  return useFocusedStore(stockLevels.store, selectSummaries);
 }
 
-const SHORTAGES = {
-  scan: listShortages,
-  // Most changes start or end no shortage, and then the list stays as it is.
-  update: (shortages, before, after) =>
-    before.length === after.length && before.every((shortage, index) => shallow(shortage, after[index]))
-      ? shortages
-      : undefined,
-};
+function useShortagesByProduct(stores) {
+  const storeShortages = useStockSummaries(useWorkspace().stockSummaries.getShortages, stores);
+  return useMemo(() => groupShortagesByProduct(storeShortages), [storeShortages]);
+}
 
-const STOCK_VALUE = { scan: sumStockValue, update: (value, before, after) => value - before + after };
-
-const LOW_STOCK_COUNTS = {
-  scan(products, storeIds, getQuantity) {
-    const lowShortages = listShortages(products, storeIds, getQuantity).filter(({ isLow }) => isLow);
-    return { lowCount: lowShortages.length, soldOutCount: lowShortages.filter(({ isSoldOut }) => isSoldOut).length };
-  },
-  update: (counts, before, after) =>
-    shallow(before, after)
-      ? counts
-      : {
-          lowCount: counts.lowCount - before.lowCount + after.lowCount,
-          soldOutCount: counts.soldOutCount - before.soldOutCount + after.soldOutCount,
-        },
-};
-
-/** Returns the result of listShortages. Keep products stable. */
+/** Returns the entries of listShortages for products and stores. Keep products stable. */
 export function useShortages(products, stores) {
-  return useStockScan(SHORTAGES, stores, products);
+  const shortagesByProduct = useShortagesByProduct(stores);
+  return useMemo(
+    () =>
+      products
+        .filter((product) => shortagesByProduct.has(product))
+        .flatMap((product) => shortagesByProduct.get(product)),
+    [products, shortagesByProduct],
+  );
 }
 
 /** Returns those of products that are below their minimum in store. */
@@ -102,10 +91,14 @@ export function useLowStockProducts(products, store) {
 }
 
 export function useStockValue(stores) {
-  return useStockScan(STOCK_VALUE, stores);
+  return sumBy(useStockSummaries(useWorkspace().stockSummaries.getValue, stores), (value) => value);
 }
 
 /** Counts a product once for each of stores in which it is below its minimum. */
 export function useLowStockCounts(stores) {
-  return useStockScan(LOW_STOCK_COUNTS, stores);
+  const storeShortages = useStockSummaries(useWorkspace().stockSummaries.getShortages, stores);
+  return useMemo(() => {
+    const lowShortages = storeShortages.flatMap((shortages) => [...shortages.values()].filter(({ isLow }) => isLow));
+    return { lowCount: lowShortages.length, soldOutCount: lowShortages.filter(({ isSoldOut }) => isSoldOut).length };
+  }, [storeShortages]);
 }

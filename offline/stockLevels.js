@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { createSyncedTable } from './syncedTable';
+import { waitForIdle } from './tasks';
 
 /**
  * The stock levels of the stores that the user may see, with one synced table for each. The state's `changes`
@@ -9,6 +10,7 @@ import { createSyncedTable } from './syncedTable';
 export function createStockLevels({ api, files, filePrefix, reportError }) {
   const tablesByStoreId = new Map();
   const store = createStore(() => ({ revision: 0, storeId: null, changes: null }));
+  let lastLoading = Promise.resolve();
 
   function publishTableState(storeId, state, previousState) {
     const changes = state.revision === previousState.revision ? [] : state.changes;
@@ -31,7 +33,9 @@ export function createStockLevels({ api, files, filePrefix, reportError }) {
         reportError,
       });
       table.store.subscribe((state, previousState) => publishTableState(storeId, state, previousState));
-      tablesByStoreId.set(storeId, { ...table, loading: table.load() });
+      // Selling needs no stock, so the files are read one at a time while the app is idle.
+      lastLoading = lastLoading.then(waitForIdle).then(table.load);
+      tablesByStoreId.set(storeId, { ...table, loading: lastLoading });
     }
     return tablesByStoreId.get(storeId);
   }
@@ -47,6 +51,9 @@ export function createStockLevels({ api, files, filePrefix, reportError }) {
     },
 
     getQuantity: (storeId, productId) => tablesByStoreId.get(storeId)?.rowsById.get(productId)?.quantity ?? 0,
+
+    /** Reports whether the store's file has been read. Until then getSyncedAt is null, as before a download. */
+    isLoaded: (storeId) => tablesByStoreId.get(storeId)?.store.getState().isLoaded ?? false,
 
     /** Returns when the store's levels were last complete, or null before their first download. */
     getSyncedAt: (storeId) => tablesByStoreId.get(storeId)?.store.getState().syncedAt ?? null,

@@ -29,6 +29,9 @@ export function createStockSelector({ catalog, stockLevels, storeIds, listProduc
     if (catalogPageCount === 1 && stockPageCount === 0 && catalogState.changes) {
       return applyCatalogChanges(catalogState.changes);
     }
+    if (catalogPageCount === 0 && stockPageCount === 1 && !storeIds.includes(stockState.storeId)) {
+      return cache.result;
+    }
     if (catalogPageCount === 0 && stockPageCount === 1 && stockState.changes) {
       return applyStockChanges(stockState.storeId, stockState.changes);
     }

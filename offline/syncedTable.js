@@ -16,7 +16,7 @@ const isPage = (page) => page.items.every(Boolean) && typeof page.cursor === 'st
  */
 export function createSyncedTable({ fileName, files, fetchPage, getId, onChange, reportError }) {
   const rowsById = new Map();
-  const store = createStore(() => ({ revision: 0, changes: null, syncedAt: null, syncError: null }));
+  const store = createStore(() => ({ revision: 0, changes: null, isLoaded: false, syncedAt: null, syncError: null }));
   let cursor;
   let isFileCurrent = true;
 
@@ -83,7 +83,7 @@ export function createSyncedTable({ fileName, files, fetchPage, getId, onChange,
       syncedAt = page.syncedAt;
     }
     isFileCurrent &&= loggedRowCount - rowsById.size < MAX_SUPERSEDED_ROWS;
-    publishChanges(null, { syncedAt });
+    publishChanges(null, { isLoaded: true, syncedAt });
   }
 
   async function fetchNextPage() {

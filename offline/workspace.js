@@ -6,6 +6,7 @@ import { createPopularProducts } from './popularProducts';
 import { createQueryClient } from './queryClient';
 import { createShifts } from './shifts';
 import { createStockLevels } from './stockLevels';
+import { createStockSummaries } from './stockSummaries';
 import { createStoreSelection } from './storeSelection';
 
 /**
@@ -54,12 +55,13 @@ export async function openWorkspace({ services, source }) {
   await Promise.all([
     // Queued operations name their products by id.
     catalog.load().then(drafts.load),
-    ...listStockStoreIds().map(stockLevels.load),
     storeSelection.load(),
     outbox.load().then(cart.load),
     shifts.load(),
     popularProducts.load(),
   ]);
+  // Not awaited: screens show the levels as loading, and checkout works without them.
+  listStockStoreIds().forEach((storeId) => stockLevels.load(storeId).catch(reportError));
 
   return {
     isSample: source.isSample,
@@ -68,6 +70,7 @@ export async function openWorkspace({ services, source }) {
     queryClient,
     catalog,
     stockLevels,
+    stockSummaries: createStockSummaries({ catalog, stockLevels }),
     storeSelection,
     outbox,
     shifts,

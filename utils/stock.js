@@ -32,6 +32,17 @@ export function listShortages(products, storeIds, getQuantity) {
   return shortages;
 }
 
+/** Merges one Map from product to shortage for each store into a Map from product to its shortages. */
+export function groupShortagesByProduct(storeShortages) {
+  const shortagesByProduct = new Map();
+  for (const shortages of storeShortages) {
+    shortages.forEach((shortage, product) => {
+      shortagesByProduct.set(product, shortagesByProduct.get(product)?.concat(shortage) ?? [shortage]);
+    });
+  }
+  return shortagesByProduct;
+}
+
 /** Returns the value of the stock at purchase prices, in minor units. A negative quantity counts as 0. */
 export function sumStockValue(products, storeIds, getQuantity) {
   let value = 0;

@@ -19,7 +19,7 @@ export function LowStockCard() {
       tone="amber"
       title={t('home.lowStock')}
       count={isLoading || error ? undefined : lowCount}
-      note={soldOutCount > 0 && t('home.soldOut', { count: soldOutCount })}
+      note={!isLoading && soldOutCount > 0 && t('home.soldOut', { count: soldOutCount })}
       onPress={() => navigation.navigate('Stock', { filter: 'low' })}
     />
   );

@@ -47,6 +47,7 @@ async function openValueSelector() {
 const INCREMENTAL_CHANGES = [
   ['a new quantity', 530, ({ syncStock }) => syncStock('first', { items: [toLevel(milk, 5)] })],
   ['a change in another store', 230, ({ syncStock }) => syncStock('other', { items: [toLevel(milk, 5)] })],
+  ['a reset of another store', 230, ({ syncStock }) => syncStock('other', { reset: true })],
   ['a sync without changes', 230, ({ syncStock }) => syncStock('first', {})],
   ['a new price', 32, ({ syncProducts }) => syncProducts({ items: [{ ...milk, purchasePrice: 1 }] })],
   ['a deleted product', 30, ({ syncProducts }) => syncProducts({ deletedIds: [milk.id] })],

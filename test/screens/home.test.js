@@ -1,9 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { buildAccount, STORE } from '../support/builders';
+import { i18n } from '../../locales';
+import { buildAccount, buildProduct, STORE } from '../support/builders';
 import { buildDashboard } from '../support/dashboard';
 import { refuse } from '../support/fakeServer';
+import { resumeIdleWork, suspendIdleWork } from '../support/idle';
 import { press, renderApp } from '../support/renderApp';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -70,4 +72,37 @@ test('the first steps end with the first sale', async () => {
   await app.sendEvent({ topic: 'sales' });
 
   await waitFor(() => expect(screen.queryByText('Add your first product')).toBeNull());
+});
+
+describe('after a restart, before the stored stock is read', () => {
+  const product = buildProduct({ minStock: 5 });
+  const getLowStockCard = () => within(screen.getByRole('button', { name: /Low stock/ }));
+
+  async function restartWithoutIdleTime() {
+    const app = await renderApp({ products: [product], stockLevels: [{ productId: product.id, quantity: 1 }] });
+    await getLowStockCard().findByText('1');
+    app.server.isReachable = false;
+    suspendIdleWork();
+    await app.restart();
+  }
+
+  test('Home does not say that it is downloading', async () => {
+    await restartWithoutIdleTime();
+
+    expect(screen.queryByText(i18n.t('home.download.running'))).toBeNull();
+  });
+
+  test('the low stock count is unknown', async () => {
+    await restartWithoutIdleTime();
+
+    expect(getLowStockCard().getByText('–')).toBeOnTheScreen();
+  });
+
+  test('the low stock count appears once the app is idle, even offline', async () => {
+    await restartWithoutIdleTime();
+
+    await act(async () => resumeIdleWork());
+
+    expect(await getLowStockCard().findByText('1')).toBeOnTheScreen();
+  });
 });
