@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, layout, radii, shadows, sizes, tones } from '../theme';
@@ -15,7 +16,7 @@ const VARIANTS = {
   },
 };
 
-export function IconButton({ icon, label, onPress, variant = 'raised', isDisabled }) {
+export const IconButton = memo(function IconButton({ icon, label, onPress, variant = 'raised', isDisabled }) {
   const { color, style } = VARIANTS[variant];
   return (
     <Touchable
@@ -27,7 +28,7 @@ export function IconButton({ icon, label, onPress, variant = 'raised', isDisable
       <Icon name={icon} size={22} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { ...layout.center, width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.round },

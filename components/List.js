@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { colors, radii, spacing } from '../theme';
 
+// FlashList computes a layout for every item, also off screen, so a long list grows as the user scrolls.
+const PAGE_SIZE = 500;
 // A FloatingButton and its margins.
 const FLOATING_BUTTON_CLEARANCE = 92;
 // FlashList otherwise holds the first visible row in place, which hides new and re-sorted rows above it.
@@ -26,10 +28,14 @@ export function List({
   footer,
   emptyState,
   onRefresh,
+  onEndReached,
   ...props
 }) {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
+  const [listedCount, setListedCount] = useState(PAGE_SIZE);
+  const listedItems = useMemo(() => items.slice(0, listedCount), [items, listedCount]);
+  const listNextPage = () => setListedCount(listedCount + PAGE_SIZE);
   const lastIndex = items.length - 1;
 
   const renderCell = useCallback(
@@ -46,13 +52,14 @@ export function List({
 
   return (
     <FlashList
-      data={items}
+      data={listedItems}
       renderItem={renderCell}
       keyExtractor={getKey}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
+      onEndReached={listedCount < items.length ? listNextPage : onEndReached}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, typography } from '../theme';
@@ -16,7 +17,7 @@ function getFittedFontSize(variant, text) {
 }
 
 /** `variant` is a key of `typography`. With `fitsOneLine`, a long figure shrinks and does not wrap. */
-export function Text({ variant = 'body', color, isSecondary, align, fitsOneLine, style, ...props }) {
+export const Text = memo(function Text({ variant = 'body', color, isSecondary, align, fitsOneLine, style, ...props }) {
   const textColor = color ?? (isSecondary ? colors.textSecondary : colors.text);
   return (
     <NativeText
@@ -31,4 +32,4 @@ export function Text({ variant = 'body', color, isSecondary, align, fitsOneLine,
       {...props}
     />
   );
-}
+});

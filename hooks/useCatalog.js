@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount } from './useAccount';
+import { useFocusedStore } from './useFocusedStore';
 import { useWorkspace } from './useWorkspace';
 
 /** Returns the product, or undefined. It renders again only when that product changes. */
@@ -19,12 +20,18 @@ export function useProducts(productIds) {
   return useMemo(() => productIds.map(catalog.getProduct).filter(Boolean), [catalog, productIds, revision]);
 }
 
-/** Returns the products that match query, by name. An empty query matches all, and null matches none. */
-export function useProductSearch(query) {
+/**
+ * Returns the products that match query, by name. An empty query matches all, and null matches none.
+ * `filter` and `limit` are those of utils/searchIndex.js. Keep filter stable.
+ */
+export function useProductSearch(query, { filter, limit } = {}) {
   const { catalog } = useWorkspace();
-  const revision = useStore(catalog.store, (state) => state.revision);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalog changes in place, and revision says when
-  return useMemo(() => (query === null ? [] : catalog.search(query)), [catalog, query, revision]);
+  const revision = useFocusedStore(catalog.store, (state) => state.revision);
+  return useMemo(
+    () => (query === null ? [] : catalog.search(query, { filter, limit })),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the catalog changes in place, and revision says when
+    [catalog, filter, limit, query, revision],
+  );
 }
 
 /** Returns the distinct category names of all products, sorted. */

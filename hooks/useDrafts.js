@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useFocusedStore } from './useFocusedStore';
 import { useWorkspace } from './useWorkspace';
 
 /** Returns the drafts on this phone that the user may see, as described in offline/draftRecords.js. */
 export function useLocalDrafts() {
   const { drafts } = useWorkspace();
-  const draftsById = useStore(drafts.store, (state) => state.draftsById);
+  const draftsById = useFocusedStore(drafts.store, (state) => state.draftsById);
   return useMemo(() => Object.values(draftsById).filter(drafts.isPermitted), [drafts, draftsById]);
 }
 

@@ -12,7 +12,7 @@ import { useLastSale } from '../../hooks/useCart';
 import { getDiscount } from '../../utils/discount';
 import { multiplyPrice } from '../../utils/pricing';
 
-export function CartList({ cart, onScanPress }) {
+export function CartList({ ref, cart, onScanPress }) {
   const { t } = useTranslation();
   const canDiscount = useAccount().can('discount');
   const lastSale = useLastSale();
@@ -40,6 +40,7 @@ export function CartList({ cart, onScanPress }) {
   return (
     <>
       <List
+        ref={ref}
         items={newestLines}
         renderItem={renderLine}
         header={lines.length === 0 && lastSale ? <LastSaleCard summary={lastSale} /> : null}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
@@ -12,7 +12,7 @@ import { useSelectedStore } from '../../hooks/useSelectedStore';
 import { useShiftPayments } from '../../hooks/useShiftPayments';
 import { DESTINATIONS } from '../../navigation/destinations';
 
-export function CheckoutActions({ cart }) {
+export const CheckoutActions = memo(function CheckoutActions({ hasLines, onClear }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { membership, stores } = useAccount();
@@ -32,7 +32,7 @@ export function CheckoutActions({ cart }) {
       isDestructive: true,
     };
     if (await requestConfirmation(confirmation)) {
-      cart.clear();
+      onClear();
     }
   }
 
@@ -51,7 +51,7 @@ export function CheckoutActions({ cart }) {
     },
     linkTo('Sync', t('destinations.Sync')),
     isCashier && linkTo('Settings', t('destinations.Settings')),
-    cart.lines.length > 0 && { icon: 'trash-outline', tone: 'red', title: t('checkout.clear'), onPress: confirmClear },
+    hasLines && { icon: 'trash-outline', tone: 'red', title: t('checkout.clear'), onPress: confirmClear },
   ];
 
   return (
@@ -81,4 +81,4 @@ export function CheckoutActions({ cart }) {
       )}
     </>
   );
-}
+});

@@ -19,6 +19,7 @@ import { useIsOnline } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { layout } from '../../theme';
 import { addQuantities, MAX_QUANTITY } from '../../utils/quantity';
+import { BehindScanner } from '../scanner/BehindScanner';
 import { Scanner } from '../scanner/Scanner';
 
 function getSaveStateKey({ operations, isSaved }) {
@@ -93,28 +94,36 @@ export function DraftEditor(props) {
   );
 
   return (
-    <Screen
-      title={title}
-      subtitle={t(getSaveStateKey(draft))}
-      actions={
-        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />
-      }
-      hasList
-      footer={entry.query === '' && footer}
-    >
-      <DraftBanner draft={draft} />
-      <DraftLineList
-        {...list}
-        document={draft.document}
-        entry={entry}
-        onRefresh={actions.fetchForReview}
-        summary={
-          <>
-            {!isOnline && <Banner icon="cloud-offline-outline" message={t('drafts.offline')} />}
-            {summary}
-          </>
-        }
-      />
+    <>
+      <BehindScanner isScanning={entry.isScanning}>
+        <Screen
+          title={title}
+          subtitle={t(getSaveStateKey(draft))}
+          actions={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common.moreActions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
+          hasList
+          footer={entry.query === '' && footer}
+        >
+          <DraftBanner draft={draft} />
+          <DraftLineList
+            {...list}
+            document={draft.document}
+            entry={entry}
+            onRefresh={actions.fetchForReview}
+            summary={
+              <>
+                {!isOnline && <Banner icon="cloud-offline-outline" message={t('drafts.offline')} />}
+                {summary}
+              </>
+            }
+          />
+        </Screen>
+      </BehindScanner>
       {entry.isScanning && (
         <Scanner
           onScan={entry.addBarcode}
@@ -140,6 +149,6 @@ export function DraftEditor(props) {
         />
       )}
       {children}
-    </Screen>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { colors } from '../../theme';
 import { isBarcode } from '../../utils/barcode';
 
-export function ManualEntry({ onSubmit }) {
+export const ManualEntry = memo(function ManualEntry({ onSubmit }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const barcode = text.trim();
@@ -48,4 +48,4 @@ export function ManualEntry({ onSubmit }) {
       )}
     </>
   );
-}
+});

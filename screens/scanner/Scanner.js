@@ -2,21 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { ManualEntry } from './ManualEntry';
-import { Viewfinder } from './Viewfinder';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ScannerCamera } from './ScannerCamera';
 import { Footer } from '../../components/Footer';
-import { IconButton } from '../../components/IconButton';
-import { LightStatusBar } from '../../components/LightStatusBar';
 import { Overlay } from '../../components/Overlay';
 import { overlayStore } from '../../components/OverlayHost';
-import { Text } from '../../components/Text';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useDevice } from '../../hooks/useServices';
-import { colors, layout, sizes, spacing } from '../../theme';
+import { colors } from '../../theme';
 import { createScanFilter } from '../../utils/barcode';
 
 const getTopOverlayId = () => [...overlayStore.getState().contentsById.keys()].at(-1);
@@ -28,8 +23,7 @@ const getTopOverlayId = () => [...overlayStore.getState().contentsById.keys()].a
  */
 export function Scanner({ onScan, onClose, status, action }) {
   const { t } = useTranslation();
-  const { camera, haptics } = useDevice();
-  const { top } = useSafeAreaInsets();
+  const { haptics } = useDevice();
   const isFocused = useIsFocused();
   const permission = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -41,7 +35,9 @@ export function Scanner({ onScan, onClose, status, action }) {
     overlayId.current = getTopOverlayId();
   }, [isFocused]);
 
-  function handleFrame(frame) {
+  const handleScan = useLatestCallback(onScan);
+  const handleClose = useLatestCallback(onClose);
+  const handleFrame = useLatestCallback((frame) => {
     // A scan under a quantity sheet would change the line that the typed quantity applies to.
     const isCovered = getTopOverlayId() !== overlayId.current;
     // The filter also sees the ignored frames, so a barcode that stayed in view does not count again.
@@ -49,7 +45,7 @@ export function Scanner({ onScan, onClose, status, action }) {
       haptics.signalSelection();
       onScan(frame.data);
     }
-  }
+  });
 
   if (!isFocused) {
     return null;
@@ -57,36 +53,16 @@ export function Scanner({ onScan, onClose, status, action }) {
   return (
     <Overlay onClose={onClose}>
       <View role="dialog" aria-label={t('scanner.title')} style={styles.scanner}>
-        <LightStatusBar />
-        {permission === 'granted' && <camera.BarcodeView isTorchOn={isTorchOn} onFrame={handleFrame} />}
-        <View style={[styles.header, { paddingTop: top + spacing.gap }]}>
-          <IconButton icon="close" variant="onDark" label={t('common.close')} onPress={onClose} />
-          <Text variant="heading" color={colors.onPrimary} role="heading">
-            {t('scanner.title')}
-          </Text>
-          <View style={styles.torch}>
-            {permission === 'granted' && (
-              <IconButton
-                icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-                variant={isTorchOn ? 'raised' : 'onDark'}
-                label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
-            )}
-          </View>
-        </View>
-        <View style={styles.body}>
-          {permission === 'denied' ? (
-            <EmptyState icon="camera-outline" title={t('scanner.denied.title')} message={t('scanner.denied.message')}>
-              <Button label={t('scanner.denied.action')} isCompact onPress={camera.openSettings} />
-            </EmptyState>
-          ) : (
-            <Viewfinder />
-          )}
-        </View>
+        <ScannerCamera
+          permission={permission}
+          isTorchOn={isTorchOn}
+          onTorchChange={setIsTorchOn}
+          onFrame={handleFrame}
+          onClose={handleClose}
+        />
         <Footer>
           {status}
-          <ManualEntry onSubmit={onScan} />
+          <ManualEntry onSubmit={handleScan} />
           {action}
         </Footer>
       </View>
@@ -96,7 +72,4 @@ export function Scanner({ onScan, onClose, status, action }) {
 
 const styles = StyleSheet.create({
   scanner: { flex: 1, backgroundColor: colors.text },
-  header: { ...layout.spread, paddingHorizontal: spacing.screen },
-  torch: { width: sizes.touchTarget },
-  body: { flex: 1, justifyContent: 'center', padding: spacing.screen },
 });

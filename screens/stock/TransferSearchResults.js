@@ -1,11 +1,8 @@
-import { useMemo } from 'react';
+import { ProductSearchResults } from '../../components/ProductSearchResults';
 
-import { ProductList } from '../../components/ProductList';
-import { useProductSearch } from '../../hooks/useCatalog';
+const tracksStock = (product) => product.tracksStock;
 
 /** Lists the products that match query and track stock. Inactive ones are included, because their stock can move. */
-export function TransferSearchResults({ query, ...props }) {
-  const matches = useProductSearch(query);
-  const products = useMemo(() => matches.filter((product) => product.tracksStock), [matches]);
-  return <ProductList products={products} {...props} />;
+export function TransferSearchResults(props) {
+  return <ProductSearchResults filter={tracksStock} {...props} />;
 }

@@ -1,13 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import * as chipModule from '../../components/Chip';
 import * as listModule from '../../components/List';
 import * as pillModule from '../../components/Pill';
 import * as stepperModule from '../../components/Stepper';
+import * as viewfinderModule from '../../screens/scanner/Viewfinder';
 import * as searchIndexModule from '../../utils/searchIndex';
 import * as stockModule from '../../utils/stock';
+import * as textModule from '../../utils/text';
 import { buildProduct, STORE } from '../support/builders';
-import { press, renderApp } from '../support/renderApp';
+import { suspendIdleWork } from '../support/idle';
+import { press, renderApp, type } from '../support/renderApp';
 
 const products = ['Apples', 'Bread', 'Cheese', 'Dates'].map((name) =>
   buildProduct({ name, barcodes: [name.toUpperCase()], minStock: 5 }),
@@ -19,6 +23,8 @@ const spies = {
   List: jest.spyOn(listModule, 'List'),
   Pill: jest.spyOn(pillModule, 'Pill'),
   Stepper: jest.spyOn(stepperModule, 'Stepper'),
+  Viewfinder: jest.spyOn(viewfinderModule, 'Viewfinder'),
+  foldText: jest.spyOn(textModule, 'foldText'),
   createSearchIndex: jest.spyOn(searchIndexModule, 'createSearchIndex'),
   listShortages: jest.spyOn(stockModule, 'listShortages'),
 };
@@ -34,9 +40,14 @@ async function startApp() {
   return app;
 }
 
-async function openScanner() {
+async function openCheckout() {
   const app = await startApp();
   await press(/Sell$/);
+  return app;
+}
+
+async function openScanner() {
+  const app = await openCheckout();
   await press('Scan barcode');
   return app;
 }
@@ -48,6 +59,14 @@ async function openProductList() {
   return app;
 }
 
+/** Presses a keyboard scanner's Enter. The input is never cleared, so text has all codes so far. */
+function typeScans(text) {
+  const input = screen.getByTestId('keyboard-scan-input', { includeHiddenElements: true });
+  return act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
+}
+
+const getLastFlashListProps = () => screen.UNSAFE_getAllByType(FlashList.type).at(-1).props;
+
 /** Sends the event for a page with one row, after clearing the spies. */
 async function sendChange(app, route, row, event) {
   app.server.routes[route] = () => ({ items: [row], cursor: 'next', hasMore: false });
@@ -58,23 +77,53 @@ async function sendChange(app, route, row, event) {
 const sendStockChange = (app, quantity) =>
   sendChange(app, 'GET /stock', { productId: apples.id, quantity }, { topic: 'stock', storeId: STORE.id });
 
-test('the first scan sorts no product that has a barcode', async () => {
+test('the first scan does not wait for the search index', async () => {
+  suspendIdleWork();
   const app = await openScanner();
 
   await app.showBarcode('APPLES');
 
-  expect(listFirstArguments(spies.createSearchIndex).flat()).toEqual([]);
+  expect(listFirstArguments(spies.foldText)).not.toContain('Apples');
 });
 
-test('a scan renders only its own cart line', async () => {
-  const app = await openScanner();
-  await app.showBarcode('APPLES');
-  await app.showBarcode('BREAD');
+test('the first search after an idle period folds no name', async () => {
+  await openCheckout();
   clearSpies();
 
-  await app.showBarcode('CHEESE');
+  await type('Search or scan', 'app');
+
+  expect(listFirstArguments(spies.foldText)).toEqual(['app']);
+});
+
+test('a camera scan renders neither the cart nor the viewfinder', async () => {
+  const app = await openScanner();
+  clearSpies();
+
+  await app.showBarcode('APPLES');
+
+  expect([spies.List.mock.calls.length, spies.Viewfinder.mock.calls.length]).toEqual([0, 0]);
+});
+
+test('a keyboard scan renders only its own cart line', async () => {
+  await openCheckout();
+  await typeScans('APPLES');
+  await typeScans('APPLESBREAD');
+  clearSpies();
+
+  await typeScans('APPLESBREADCHEESE');
 
   expect(new Set(listFirstArguments(spies.Stepper).map(({ name }) => name))).toEqual(new Set(['Cheese']));
+});
+
+test('clearing the search renders no cart line and no quick button', async () => {
+  await openCheckout();
+  await typeScans('APPLES');
+  await type('Search or scan', 'b');
+  clearSpies();
+
+  await type('Search or scan', '');
+
+  expect([spies.Stepper.mock.calls.length, spies.Chip.mock.calls.length]).toEqual([0, 0]);
 });
 
 test('a scan writes no file', async () => {
@@ -105,6 +154,35 @@ test('Home checks only the changed product when it runs low', async () => {
   expect(new Set(listFirstArguments(spies.listShortages).flat())).toEqual(new Set([apples]));
 });
 
+test('opening the product list reuses the shortages that Home has found', async () => {
+  await startApp();
+  await within(screen.getByRole('button', { name: /Low stock/ })).findByText('0');
+  clearSpies();
+
+  await press(/Products$/, 'tab');
+
+  expect(spies.listShortages).not.toHaveBeenCalled();
+});
+
+test('a catalog event does not render a product list behind another screen', async () => {
+  const app = await openProductList();
+  await press(/Home$/, 'tab');
+
+  await sendChange(app, 'GET /products', { ...apples, salePrice: 300 }, { topic: 'catalog' });
+
+  expect(spies.List).not.toHaveBeenCalled();
+});
+
+test('a product list shows what changed while it was behind another screen', async () => {
+  const app = await openProductList();
+  await press(/Home$/, 'tab');
+  await sendChange(app, 'GET /products', { ...apples, name: 'Red apples' }, { topic: 'catalog' });
+
+  await press(/Products$/, 'tab');
+
+  expect(screen.getByText('Red apples')).toBeOnTheScreen();
+});
+
 test('a catalog event does not rebuild the search index', async () => {
   await sendChange(await openProductList(), 'GET /products', { ...apples, name: 'Red apples' }, { topic: 'catalog' });
 
@@ -122,9 +200,19 @@ test('a long product list grows by 500 rows when its end is reached', async () =
   await renderApp({ products: Array.from({ length: 1200 }, () => buildProduct()) });
   await press(/Products$/, 'tab');
   await screen.findAllByText('Dark chocolate');
-  const getListProps = () => listFirstArguments(spies.List).at(-1);
 
-  await act(async () => getListProps().onEndReached());
+  await act(async () => getLastFlashListProps().onEndReached());
 
-  expect(getListProps().items).toHaveLength(1000);
+  expect(getLastFlashListProps().data).toHaveLength(1000);
+});
+
+test("the register's search results grow beyond the first 100 when their end is reached", async () => {
+  await renderApp({ products: Array.from({ length: 150 }, () => buildProduct()) });
+  await press(/Sell$/);
+  await type('Search or scan', 'dark');
+  const firstCount = getLastFlashListProps().data.length;
+
+  await act(async () => getLastFlashListProps().onEndReached());
+
+  expect([firstCount, getLastFlashListProps().data.length]).toEqual([100, 150]);
 });
