@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
@@ -9,7 +9,7 @@ import { Skeleton } from './Skeleton';
 import { useCatalogStatus, useRefreshCatalog } from '../hooks/useCatalog';
 
 /** Lists products with the states of the catalog's first download. Keep onSelect stable, so that rows stay memoized. */
-export function ProductList({ products, storeId, onSelect, emptyState, ...props }) {
+export const ProductList = memo(function ProductList({ products, storeId, onSelect, emptyState, ...props }) {
   const { t } = useTranslation();
   const { isLoading, error } = useCatalogStatus();
   const refreshCatalog = useRefreshCatalog();
@@ -41,4 +41,4 @@ export function ProductList({ products, storeId, onSelect, emptyState, ...props 
       {...props}
     />
   );
-}
+});

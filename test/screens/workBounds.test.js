@@ -115,6 +115,16 @@ test('a keyboard scan renders only its own cart line', async () => {
   expect(new Set(listFirstArguments(spies.Stepper).map(({ name }) => name))).toEqual(new Set(['Cheese']));
 });
 
+test('a keystroke that keeps the same matches renders no list', async () => {
+  await openCheckout();
+  await type('Search or scan', 'app');
+  clearSpies();
+
+  await type('Search or scan', 'appl');
+
+  expect(spies.List).not.toHaveBeenCalled();
+});
+
 test('clearing the search renders no cart line and no quick button', async () => {
   await openCheckout();
   await typeScans('APPLES');
