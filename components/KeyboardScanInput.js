@@ -19,7 +19,7 @@ export function KeyboardScanInput({ onScan }) {
     if (isFocused) {
       return undefined;
     }
-    const timer = setTimeout(() => inputRef.current.focus(), REFOCUS_DELAY_MS);
+    const timer = setTimeout(() => inputRef.current?.focus(), REFOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isFocused]);
 

@@ -6,3 +6,14 @@ export function createQueryClient() {
     defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
   });
 }
+
+/**
+ * Refetches the queries that match filters. A running request is not cancelled, or a steady stream of events would
+ * starve a slow report. Its response may predate the event, so that query is fetched once more afterwards.
+ */
+export async function invalidateQueries(queryClient, filters) {
+  const runningQueries = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+  await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+  const predicate = (query) => runningQueries.includes(query);
+  await queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}

@@ -2,6 +2,7 @@ import { AppState } from 'react-native';
 
 import { createStatusReporter } from './deviceStatus';
 import { openEventSocket } from './eventSocket';
+import { invalidateQueries } from './queryClient';
 import { createRetryingTask } from './tasks';
 
 /**
@@ -51,8 +52,7 @@ export function startSync({ services, workspace, token }) {
       // The first sale sets isCurrencyLocked, and publishes no account event.
       refreshAccount();
     }
-    // Letting a running request finish keeps a steady stream of events from starving a slow report.
-    workspace.queryClient.invalidateQueries(topic === 'ready' ? {} : { queryKey: [topic] }, { cancelRefetch: false });
+    invalidateQueries(workspace.queryClient, topic === 'ready' ? {} : { queryKey: [topic] });
   }
 
   // A request tells a revoked token from a lost connection, and updates the connection state.

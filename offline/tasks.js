@@ -2,7 +2,7 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const IDLE_TIMEOUT_MS = 500;
 
-/** Resolves when no input or rendering is waiting, or after IDLE_TIMEOUT_MS on a thread that stays busy. */
+/** Resolves when no input or rendering is waiting. A browser that stays busy resolves it after IDLE_TIMEOUT_MS. */
 export function waitForIdle() {
   return new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
 }

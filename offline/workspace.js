@@ -23,12 +23,27 @@ export function getWorkspaceKey({ user, membership, organization, stores }) {
 }
 
 /**
+ * Returns files whose writes do nothing while isSkipped(). A response that arrives after its workspace has closed
+ * would recreate a deleted file, and a catalog that starts with a late page would never download the earlier ones.
+ */
+function skipWrites(files, isSkipped) {
+  return {
+    ...files,
+    writeBytes: async (name, bytes) => (isSkipped() ? undefined : files.writeBytes(name, bytes)),
+    writeText: async (name, text) => (isSkipped() ? undefined : files.writeText(name, text)),
+    appendText: async (name, text) => (isSkipped() ? undefined : files.appendText(name, text)),
+  };
+}
+
+/**
  * Loads everything that the screens read and write for one key. The source is the server or the sample store:
  * `{ isSample, api, files, filePrefix, toAccount }`, where toAccount maps GET /me to the account that screens see.
  */
 export async function openWorkspace({ services, source }) {
   const { reportError, session } = services;
-  const { api, files, filePrefix } = source;
+  const { api, filePrefix } = source;
+  let isClosed = false;
+  const files = skipWrites(source.files, () => isClosed);
 
   function getAccount() {
     const { me } = session.store.getState();
@@ -83,6 +98,7 @@ export async function openWorkspace({ services, source }) {
     flush: () => Promise.all([outbox.flush(), drafts.flush()]),
 
     close() {
+      isClosed = true;
       catalog.stop();
       outbox.stop();
       drafts.stop();
