@@ -29,8 +29,9 @@ func (s *Service) ListChanges(ctx context.Context, principal access.Principal, p
 	}
 
 	var levels []stockLevel
+	// "version > 0" selects the partial index.
 	err = db.Select("product_id, quantity, version").
-		Where("organization_id = ? AND store_id = ? AND (version, product_id) > (?, ?)",
+		Where("organization_id = ? AND store_id = ? AND version > 0 AND (version, product_id) > (?, ?)",
 			principal.OrganizationID, params.StoreID, position.Version, position.ID).
 		Order("version, product_id").Limit(database.SyncPageSize).Find(&levels).Error
 	if err != nil {

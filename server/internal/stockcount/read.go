@@ -99,7 +99,8 @@ func computeLines(db *gorm.DB, count stockCount) (lines []stockCountLine, err er
 func computeChangedLines(db *gorm.DB, count stockCount, stockVersion int64) (lines []stockCountLine, err error) {
 	args := buildLineArgs(count)
 	args["stockVersion"] = stockVersion
-	err = db.Raw(countLinesQuery+"WHERE level.version > @stockVersion", args).Scan(&lines).Error
+	// "version > 0" selects the partial index.
+	err = db.Raw(countLinesQuery+"WHERE level.version > 0 AND level.version > @stockVersion", args).Scan(&lines).Error
 	return lines, err
 }
 
