@@ -14,7 +14,6 @@ import (
 	"tillory/server/internal/analytics"
 	"tillory/server/internal/apperror"
 	"tillory/server/internal/schema"
-	"tillory/server/internal/store"
 )
 
 const (
@@ -42,15 +41,16 @@ func (s *Service) GetExport(
 	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter,
 ) (schema.Export, error) {
 	result := schema.Export{FileName: fmt.Sprintf("tillory-%s-%s-%s.xlsx", dataSet, filter.From, filter.To)}
-	err := s.readTables(ctx, principal, dataSet, filter, func(tables []table) error {
-		for _, table := range tables {
-			result.RowCount += table.rowCount
+	err := s.readSheets(ctx, principal, dataSet, filter, func(tx *gorm.DB, sheets []sheet, scope analytics.Scope) (err error) {
+		if result.RowCount, err = countRows(tx, sheets, scope); err != nil || result.RowCount > maxInlineRowCount {
+			return err
 		}
-		if result.RowCount > maxInlineRowCount {
-			return nil
+		tables, err := measureSheets(tx, sheets, scope)
+		if err != nil {
+			return err
 		}
-		sheets, err := buildJSONSheets(tables)
-		result.Sheets = &sheets
+		jsonSheets, err := buildJSONSheets(tables)
+		result.Sheets = &jsonSheets
 		return err
 	})
 	return result, err
@@ -65,40 +65,34 @@ func (s *Service) CreateFile(
 	if err != nil {
 		return nil, err
 	}
-	if err := s.readTables(ctx, principal, dataSet, filter, file.writeWorkbook); err != nil {
+	err = s.readSheets(ctx, principal, dataSet, filter, func(tx *gorm.DB, sheets []sheet, scope analytics.Scope) error {
+		tables, err := measureSheets(tx, sheets, scope)
+		if err != nil {
+			return err
+		}
+		return file.writeWorkbook(tables)
+	})
+	if err != nil {
 		return nil, errors.Join(err, file.Close())
 	}
 	return file, nil
 }
 
-// readTables passes the tables of dataSet to write. Their rows can be read only until write returns.
-func (s *Service) readTables(
-	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter, write func([]table) error,
+// readSheets passes the sheets of dataSet to read, inside one snapshot.
+func (s *Service) readSheets(
+	ctx context.Context, principal access.Principal, dataSet schema.ExportDataSet, filter analytics.Filter,
+	read func(tx *gorm.DB, sheets []sheet, scope analytics.Scope) error,
 ) error {
 	scope, err := analytics.ResolveScope(principal, filter)
 	if err != nil {
 		return err
 	}
 	return s.exports.ReadSnapshot(ctx, func(tx *gorm.DB) error {
-		organization, err := store.GetOrganization(tx, scope.OrganizationID)
-		if err != nil {
-			return err
-		}
 		sheets, err := s.defineSheets(tx, principal, dataSet, scope)
 		if err != nil {
 			return err
 		}
-		var tables []table
-		for _, sheet := range sheets {
-			measured, err := measureSheet(tx, sheet, scope, organization.CurrencyExponent)
-			if err != nil {
-				return err
-			}
-			if measured.rowCount > 0 || !sheet.isOmittedWhenEmpty {
-				tables = append(tables, measured)
-			}
-		}
-		return write(tables)
+		return read(tx, sheets, scope)
 	})
 }
 

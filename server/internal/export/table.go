@@ -11,7 +11,9 @@ import (
 
 	"tillory/server/internal/analytics"
 	"tillory/server/internal/apperror"
+	"tillory/server/internal/database"
 	"tillory/server/internal/schema"
+	"tillory/server/internal/store"
 )
 
 // table is a sheet measured on one snapshot. Both writers read their cells from it.
@@ -23,11 +25,59 @@ type table struct {
 	query *gorm.DB
 }
 
+func (s sheet) buildArgs(scope analytics.Scope) database.Args {
+	args := scope.BuildArgs()
+	maps.Copy(args, s.args)
+	return args
+}
+
+func (s sheet) checkRowCount(rowCount int) error {
+	if rowCount <= maxSheetRowCount {
+		return nil
+	}
+	return apperror.Invalid("export_too_large",
+		"sheet %q has %d rows and Excel allows %d; request a shorter range or one store", s.name, rowCount, maxSheetRowCount).
+		WithDetail("rowCount", rowCount).WithDetail("maxRowCount", maxSheetRowCount)
+}
+
+// countRows is much faster than measureSheets, because PostgreSQL skips the joins
+// that only supply cells. Error code: export_too_large.
+func countRows(tx *gorm.DB, sheets []sheet, scope analytics.Scope) (totalRowCount int, err error) {
+	for _, sheet := range sheets {
+		var rowCount int
+		if err := tx.Raw("SELECT count(*) FROM "+sheet.from, sheet.buildArgs(scope)).Row().Scan(&rowCount); err != nil {
+			return 0, fmt.Errorf("count the rows of sheet %q: %w", sheet.name, err)
+		}
+		if err := sheet.checkRowCount(rowCount); err != nil {
+			return 0, err
+		}
+		totalRowCount += rowCount
+	}
+	return totalRowCount, nil
+}
+
+// measureSheets returns the tables to write. Their rows can be read only until tx ends.
+func measureSheets(tx *gorm.DB, sheets []sheet, scope analytics.Scope) (tables []table, err error) {
+	organization, err := store.GetOrganization(tx, scope.OrganizationID)
+	if err != nil {
+		return nil, err
+	}
+	for _, sheet := range sheets {
+		measured, err := measureSheet(tx, sheet, scope, organization.CurrencyExponent)
+		if err != nil {
+			return nil, err
+		}
+		if measured.rowCount > 0 || !sheet.isOmittedWhenEmpty {
+			tables = append(tables, measured)
+		}
+	}
+	return tables, nil
+}
+
 // measureSheet counts the rows and fits the columns, since a streamed worksheet
 // states its widths before its rows. Error code: export_too_large.
 func measureSheet(tx *gorm.DB, sheet sheet, scope analytics.Scope, currencyExponent int) (table, error) {
-	args := scope.BuildArgs()
-	maps.Copy(args, sheet.args)
+	args := sheet.buildArgs(scope)
 	var widthExpressions, valueExpressions []string
 	for _, column := range sheet.columns {
 		widthExpressions = append(widthExpressions, "coalesce("+column.buildWidthExpression()+", 0)")
@@ -40,10 +90,8 @@ func measureSheet(tx *gorm.DB, sheet sheet, scope analytics.Scope, currencyExpon
 	if err := tx.Raw(measurement, args).Row().Scan(append([]any{&result.rowCount}, listPointers(widths)...)...); err != nil {
 		return table{}, fmt.Errorf("measure sheet %q: %w", sheet.name, err)
 	}
-	if result.rowCount > maxSheetRowCount {
-		return table{}, apperror.Invalid("export_too_large",
-			"sheet %q has %d rows and Excel allows %d; request a shorter range or one store", sheet.name, result.rowCount, maxSheetRowCount).
-			WithDetail("rowCount", result.rowCount).WithDetail("maxRowCount", maxSheetRowCount)
+	if err := sheet.checkRowCount(result.rowCount); err != nil {
+		return table{}, err
 	}
 
 	for index, column := range sheet.columns {
