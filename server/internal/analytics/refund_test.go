@@ -46,6 +46,13 @@ func TestRefundToStockCancelsTheProfit(t *testing.T) {
 	require.Equal(t, new(int64(0)), shop.GetAnalytics(today, today).GrossProfit)
 }
 
+func TestRefundOfAnEarlierSaleIsALossOnItsOwnDay(t *testing.T) {
+	shop, line := newShopWithLine(t)
+	shop.RefundFirstLine(shop.SellAt(shop.StoreID, "2026-03-10T12:00:00Z", line), true)
+
+	require.Equal(t, new(int64(-125)), shop.GetAnalytics(today, today).GrossProfit)
+}
+
 func TestRefundWithoutReturnToStockLosesTheCost(t *testing.T) {
 	shop, line := newShopWithLine(t)
 	shop.RefundFirstLine(shop.Sell(shop.BuildSale(line)), false)

@@ -133,6 +133,18 @@ func TestGrossProfitExcludesTax(t *testing.T) {
 	require.Equal(t, new(int64(75)), shop.GetAnalytics(today, today).GrossProfit)
 }
 
+func TestGrossProfitIsRoundedOnceForAllSales(t *testing.T) {
+	shop := test.NewShop(t)
+	input := test.BuildProduct("Cheese", 250)
+	input.Unit = schema.UnitKg
+	// Half a kilogram sells for 125 and costs 62.5.
+	line := test.BuildLine(shop.AddProduct(input), money.One/2)
+	shop.SellAt(shop.StoreID, "2026-03-10T12:00:00Z", line)
+	shop.SellAt(shop.StoreID, "2026-03-11T12:00:00Z", line)
+
+	require.Equal(t, new(int64(125)), shop.GetAnalytics("2026-03-10", "2026-03-11").GrossProfit)
+}
+
 func TestMissingCostIsNotCountedAsProfit(t *testing.T) {
 	shop := test.NewShop(t)
 	input := test.BuildProduct("Bread", 300)

@@ -31,6 +31,17 @@ func TestPriceLineMatchesVectors(t *testing.T) {
 	}
 }
 
+func TestParseDecimalReturnsThousandths(t *testing.T) {
+	expectedByText := map[string]money.Decimal{"12": 12_000, "-12.000": -12_000, "1.238": 1238, "100.100": 100_100, "5000000000.000": 5e12}
+	for text, expected := range expectedByText {
+		t.Run(text, func(t *testing.T) {
+			actual, err := money.ParseDecimal(text)
+			require.NoError(t, err)
+			require.Equal(t, expected, actual)
+		})
+	}
+}
+
 func TestParseDecimalRefusesInexactValues(t *testing.T) {
 	for _, text := range []string{"1.0005", "1e-999999999", "1e25", "abc", ""} {
 		t.Run(text, func(t *testing.T) {

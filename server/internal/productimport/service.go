@@ -10,7 +10,7 @@ import (
 	"tillory/server/internal/event"
 )
 
-// maxConcurrentImportCount bounds memory, because an import holds its whole file and the catalog.
+// maxConcurrentImportCount bounds memory, because an import holds its whole file and up to the whole catalog.
 const maxConcurrentImportCount = 2
 
 // Service holds the import operations.
